@@ -1,0 +1,37 @@
+import type {
+  RecordsByTable,
+  TableName,
+  TaskChildTableName,
+} from '../domain/records';
+
+export interface DatabaseWriter {
+  /** Throws when record violates the table's schema. */
+  upsertRecord<Table extends TableName>(
+    table: Table,
+    record: RecordsByTable[Table],
+  ): void;
+  /** Does nothing when id does not exist. */
+  deleteRecord(table: TableName, id: string): void;
+}
+
+/**
+ * Records and lists are immutable and keep their identity until a write changes
+ * them. List order is unspecified.
+ */
+export interface Database {
+  getRecord<Table extends TableName>(
+    table: Table,
+    id: string,
+  ): RecordsByTable[Table] | null;
+  listRecords<Table extends TableName>(
+    table: Table,
+  ): readonly RecordsByTable[Table][];
+  listRecordsByTask<Table extends TaskChildTableName>(
+    table: Table,
+    taskId: string,
+  ): readonly RecordsByTable[Table][];
+  /** Calls listener after each commit that changed table. Returns the unsubscribe function. */
+  subscribeToTable(table: TableName, listener: () => void): () => void;
+  /** Synchronous and not nestable. Rolls back and rethrows when writeRecords or the commit throws. */
+  runTransaction(writeRecords: (writer: DatabaseWriter) => void): void;
+}

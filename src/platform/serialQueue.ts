@@ -1,0 +1,14 @@
+export type SerialQueue = <Result>(
+  operation: () => Promise<Result>,
+) => Promise<Result>;
+
+/** Returns a function that starts each operation after the previous one has settled. */
+export function createSerialQueue(): SerialQueue {
+  let tail: Promise<unknown> = Promise.resolve();
+  return operation => {
+    const result = tail.then(operation);
+    // The caller receives the rejection through result.
+    tail = result.catch(() => undefined);
+    return result;
+  };
+}
