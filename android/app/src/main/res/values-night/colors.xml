@@ -1,0 +1,3 @@
+<resources>
+    <color name="accent">#4ADE80</color>
+</resources>

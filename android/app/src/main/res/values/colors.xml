@@ -1,0 +1,3 @@
+<resources>
+    <color name="accent">#15803D</color>
+</resources>
