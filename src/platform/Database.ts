@@ -30,8 +30,10 @@ export interface Database {
     table: Table,
     taskId: string,
   ): readonly RecordsByTable[Table][];
-  /** Calls listener after each commit that changed table. Returns the unsubscribe function. */
-  subscribeToTable(table: TableName, listener: () => void): () => void;
+  /** Increases with each commit of this instance. */
+  getCommitCount(): number;
+  /** Calls listener after each commit. Returns the unsubscribe function. */
+  subscribeToCommits(listener: () => void): () => void;
   /** Synchronous and not nestable. Rolls back and rethrows when writeRecords or the commit throws. */
   runTransaction(writeRecords: (writer: DatabaseWriter) => void): void;
 }

@@ -2,6 +2,8 @@
 export interface FileSystem {
   /** App-private. Files must be inside it to be shared. */
   cacheDirectory: string;
+  /** Returns the URI from which an Image loads path. */
+  getFileUri(path: string): string;
   /** Creates missing parents. Rejects when path exists. */
   createDirectory(path: string): Promise<void>;
   getFileSize(path: string): Promise<number>;

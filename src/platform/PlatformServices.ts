@@ -13,6 +13,7 @@ import type { NotificationScheduler } from './NotificationScheduler';
 import type { PdfGenerator } from './PdfGenerator';
 import type { PhotoPicker } from './PhotoPicker';
 import type { PlatformViews } from './PlatformViews';
+import type { ScreenReader } from './ScreenReader';
 import type { ZipArchiver } from './ZipArchiver';
 
 /** Everything that App needs from the device. The entry point supplies it. */
@@ -31,6 +32,7 @@ export interface PlatformServices {
   notificationScheduler: NotificationScheduler;
   pdfGenerator: PdfGenerator;
   photoPicker: PhotoPicker;
+  screenReader: ScreenReader;
   views: PlatformViews;
   zipArchiver: ZipArchiver;
 }

@@ -10,11 +10,6 @@ import { TableCache } from './TableCache';
 
 type TableCaches = { [Table in TableName]: TableCache<RecordsByTable[Table]> };
 
-interface Subscription {
-  table: TableName;
-  listener: () => void;
-}
-
 /**
  * Adds validation, stable identities and change notifications to engine. The
  * result must be the only writer of engine.
@@ -23,7 +18,8 @@ export function createDatabase(engine: StorageEngine): Database {
   const caches = Object.fromEntries(
     TABLE_NAMES.map(table => [table, new TableCache()]),
   ) as TableCaches;
-  const subscriptions = new Set<Subscription>();
+  const listeners = new Set<() => void>();
+  let commitCount = 0;
 
   const getRecord: Database['getRecord'] = (table, id) =>
     caches[table].getRecord(id, () => engine.readRecord(table, id));
@@ -31,7 +27,6 @@ export function createDatabase(engine: StorageEngine): Database {
   function runTransaction(
     writeRecords: (writer: DatabaseWriter) => void,
   ): void {
-    const changedTables = new Set<TableName>();
     const undoLog: (() => void)[] = [];
 
     function updateCache<Table extends TableName>(
@@ -42,7 +37,6 @@ export function createDatabase(engine: StorageEngine): Database {
       const oldRecord = getRecord(table, id);
       caches[table].replaceRecord(oldRecord, newRecord);
       undoLog.push(() => caches[table].replaceRecord(newRecord, oldRecord));
-      changedTables.add(table);
     }
 
     try {
@@ -64,11 +58,8 @@ export function createDatabase(engine: StorageEngine): Database {
       throw error;
     }
 
-    for (const { table, listener } of [...subscriptions]) {
-      if (changedTables.has(table)) {
-        listener();
-      }
-    }
+    commitCount += 1;
+    [...listeners].forEach(listener => listener());
   }
 
   return {
@@ -79,11 +70,11 @@ export function createDatabase(engine: StorageEngine): Database {
       caches[table].listRecordsByTask(taskId, () =>
         engine.readRecordsByTask(table, taskId),
       ),
-    subscribeToTable(table, listener) {
-      const subscription = { table, listener };
-      subscriptions.add(subscription);
+    getCommitCount: () => commitCount,
+    subscribeToCommits(listener) {
+      listeners.add(listener);
       return () => {
-        subscriptions.delete(subscription);
+        listeners.delete(listener);
       };
     },
     runTransaction,

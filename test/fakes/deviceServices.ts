@@ -12,6 +12,7 @@ import { createFakeLocalization } from './localization';
 import { createFakeNotificationScheduler } from './notificationScheduler';
 import { createFakePdfGenerator } from './pdfGenerator';
 import { createFakePhotoPicker } from './photoPicker';
+import { createFakeScreenReader } from './screenReader';
 import { createFakeZipArchiver } from './zipArchiver';
 
 /** Every platform service except the views, so it does not import React Native. */
@@ -33,6 +34,7 @@ export function createFakeDeviceServices() {
     notificationScheduler: createFakeNotificationScheduler(clock),
     pdfGenerator: createFakePdfGenerator(fileSystem),
     photoPicker: createFakePhotoPicker(fileSystem),
+    screenReader: createFakeScreenReader(),
     zipArchiver: createFakeZipArchiver(fileSystem),
   };
 }

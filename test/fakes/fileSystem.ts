@@ -86,6 +86,7 @@ export function createFakeFileSystem(): FakeFileSystem {
 
   return {
     cacheDirectory: CACHE_DIRECTORY,
+    getFileUri: path => `file://${encodeURI(path)}`,
     listFiles: () => [...chunksByPath.keys()],
     readBytes,
     writeBytes,
