@@ -33,3 +33,7 @@ export function normalizeCharacters(text: string): string {
       character => ASCII_DIGITS_BY_CHARACTER.get(character) ?? character,
     );
 }
+
+export function countUtf8Bytes(text: string): number {
+  return new TextEncoder().encode(text).length;
+}

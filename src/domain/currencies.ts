@@ -1,4 +1,9 @@
 import { data as isoCurrencies } from 'currency-codes';
+import {
+  containsAllTerms,
+  normalizeSearchText,
+  parseSearchTerms,
+} from './search';
 import { compareStrings } from './sorting';
 
 export interface Currency {
@@ -15,12 +20,19 @@ const NON_CURRENCY_CODES =
   );
 
 // ISO 4217 amendments published after the June 2024 list in currency-codes.
-const WITHDRAWN_CODES = ['ANG', 'BGN', 'CUC'];
+const SUCCESSOR_CODES: Record<string, string> = {
+  ANG: 'XCG',
+  BGN: 'EUR',
+  CUC: 'CUP',
+};
 const ADDED_CURRENCIES: Currency[] = [
   { code: 'XCG', name: 'Caribbean Guilder', exponent: 2 },
 ];
 
-const EXCLUDED_CODES = new Set([...NON_CURRENCY_CODES, ...WITHDRAWN_CODES]);
+const EXCLUDED_CODES = new Set([
+  ...NON_CURRENCY_CODES,
+  ...Object.keys(SUCCESSOR_CODES),
+]);
 const DEFAULT_EXPONENT = 2;
 
 export const ISO_CURRENCIES: readonly Currency[] = isoCurrencies
@@ -40,4 +52,25 @@ export function findCurrency(code: string): Currency | undefined {
 /** A stored move can hold a code that has since been withdrawn. */
 export function getCurrencyExponent(code: string): number {
   return findCurrency(code)?.exponent ?? DEFAULT_EXPONENT;
+}
+
+/** Returns the currencies that match query, with an exact code and then preferredCodes first. */
+export function searchCurrencies(
+  query: string,
+  preferredCodes: readonly string[],
+): Currency[] {
+  const terms = parseSearchTerms(query);
+  const matches = ISO_CURRENCIES.filter(({ code, name }) =>
+    containsAllTerms([normalizeSearchText(`${code} ${name}`)], terms),
+  );
+  const leadingMatches = [
+    query.trim().toUpperCase(),
+    ...preferredCodes,
+  ].flatMap(code => matches.filter(currency => currency.code === code));
+  return [...new Set([...leadingMatches, ...matches])];
+}
+
+/** An older operating system can still report a withdrawn deviceCode. */
+export function getDefaultCurrencyCode(deviceCode: string): string {
+  return SUCCESSOR_CODES[deviceCode] ?? deviceCode;
 }

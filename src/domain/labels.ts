@@ -1,4 +1,10 @@
-import type { DeductionStatus, TaskCategory, TaskStatus } from './records';
+import { formatShortDate, type CalendarDate } from './dates';
+import type {
+  DeductionStatus,
+  Move,
+  TaskCategory,
+  TaskStatus,
+} from './records';
 
 export const CATEGORY_LABELS: Record<TaskCategory, string> = {
   home: 'Home',
@@ -39,12 +45,20 @@ export function joinLabels(
 }
 
 /** Returns "Berlin to Lisbon", "From Berlin", "To Lisbon" or "". */
-export function formatRoute(origin: string, destination: string): string {
+function formatRoute(origin: string, destination: string): string {
   if (origin && destination) {
     return `${origin} to ${destination}`;
   }
   return joinLabels([
     origin && `From ${origin}`,
     destination && `To ${destination}`,
+  ]);
+}
+
+/** Returns "Berlin to Lisbon · 31 Jan". */
+export function formatMoveSummary(move: Move, today: CalendarDate): string {
+  return joinLabels([
+    formatRoute(move.origin, move.destination),
+    formatShortDate(move.departureDate, today),
   ]);
 }

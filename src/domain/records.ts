@@ -32,6 +32,7 @@ export const ATTACHMENT_MIME_TYPES = [
 export const BYTES_PER_MEGABYTE = 1024 * 1024;
 export const MAX_ATTACHMENT_BYTES = 15 * BYTES_PER_MEGABYTE;
 export const MAX_ATTACHMENTS_PER_TASK = 30;
+export const MAX_FILENAME_LENGTH = 120;
 export const SETTINGS_ID = 'settings';
 
 function createTextSchema(maxLength: number): z.ZodString {
@@ -52,7 +53,10 @@ function createOptionalTextSchema(
 
 const idSchema = z.guid();
 const calendarDateSchema = z.iso.date('Choose a date');
-const instantSchema = z.iso.datetime();
+/** Normalized to UTC with milliseconds, so string order is time order. */
+const instantSchema = z.iso
+  .datetime({ offset: true })
+  .transform(text => new Date(text).toISOString());
 
 export const moveSchema = z.object({
   id: idSchema,
@@ -123,7 +127,7 @@ export const deductionSchema = z.object({
 export const attachmentSchema = z.object({
   id: idSchema,
   taskId: idSchema,
-  filename: createTextSchema(120).min(1, 'Enter a file name'),
+  filename: createTextSchema(MAX_FILENAME_LENGTH).min(1, 'Enter a file name'),
   mimeType: z.enum(ATTACHMENT_MIME_TYPES),
   sizeBytes: z.int().positive().max(MAX_ATTACHMENT_BYTES),
   /** Key of the original bytes in the BlobStore. */

@@ -17,13 +17,14 @@ function getFormatter(timeZone: string): Intl.DateTimeFormat {
       day: '2-digit',
       hour: '2-digit',
       minute: '2-digit',
+      second: '2-digit',
     });
     formattersByTimeZone.set(timeZone, formatter);
   }
   return formatter;
 }
 
-/** Returns the local time in timeZone at epochMs, to the minute, encoded as UTC. */
+/** Returns the local time in timeZone at epochMs, to the second, encoded as UTC. */
 function getWallClockMs(epochMs: number, timeZone: string): number {
   const parts = getFormatter(timeZone).formatToParts(epochMs);
   const getPart = (type: Intl.DateTimeFormatPartTypes): number =>
@@ -35,6 +36,7 @@ function getWallClockMs(epochMs: number, timeZone: string): number {
     // Some ICU versions format midnight as hour 24.
     getPart('hour') % 24,
     getPart('minute'),
+    getPart('second'),
   );
 }
 
@@ -42,11 +44,11 @@ export function getZonedDate(epochMs: number, timeZone: string): CalendarDate {
   return new Date(getWallClockMs(epochMs, timeZone)).toISOString().slice(0, 10);
 }
 
-/** Returns HH:mm. */
+/** Returns HH:mm:ss. */
 export function getZonedTime(epochMs: number, timeZone: string): string {
   return new Date(getWallClockMs(epochMs, timeZone))
     .toISOString()
-    .slice(11, 16);
+    .slice(11, 19);
 }
 
 /** Returns the instant at which clocks in timeZone show hour:00 on date. */

@@ -2,8 +2,10 @@ import type { AmountFormat } from '../domain/amountFormat';
 import { getCurrencyExponent } from '../domain/currencies';
 import { TABLE_NAMES, type Move } from '../domain/records';
 import type { Database, DatabaseWriter } from '../platform/Database';
+import { deleteOrphanedBlobs } from './blobs';
 import { createId } from './ids';
 import type { ServiceContext } from './ServiceContext';
+import { deleteTemporaryFiles } from './temporaryFiles';
 import { getTimestamp } from './time';
 import { runMoveTransaction } from './transactions';
 
@@ -79,4 +81,12 @@ export function deleteMoveRecords(
       writer.deleteRecord(table, id);
     }
   }
+}
+
+/** Deletes the move and everything in it. The key and Settings stay. */
+export async function deleteMove(context: ServiceContext): Promise<void> {
+  const { database, fileSystem } = context;
+  await deleteTemporaryFiles(fileSystem);
+  runMoveTransaction(database, writer => deleteMoveRecords(database, writer));
+  await deleteOrphanedBlobs(context);
 }

@@ -2,22 +2,20 @@ import {
   ENCRYPTION_KEY_BYTES,
   type DatabaseConnection,
 } from '../platform/DatabaseManager';
-import type { PlatformServices } from '../platform/PlatformServices';
+import { deleteOrphanedBlobs } from './blobs';
+import type { ServiceContext } from './ServiceContext';
 import { deleteTemporaryFiles } from './temporaryFiles';
 
-// react-native-get-random-values installs this global on the phone.
-declare const crypto: { getRandomValues(bytes: Uint8Array): Uint8Array };
-
-type StorageServices = Pick<
-  PlatformServices,
-  'databaseManager' | 'fileSystem' | 'keyStore' | 'notificationScheduler'
->;
+type StorageServices = Omit<ServiceContext, 'database' | 'blobStore'>;
 
 export type StorageFailure =
-  'keystore_unavailable' | 'key_missing' | 'database_unreadable';
+  | 'keystore_unavailable'
+  | 'key_missing'
+  | 'database_unreadable'
+  | 'deletion_failed';
 
 export type OpenStorageResult =
-  | { status: 'open'; connection: DatabaseConnection }
+  | { status: 'open'; connection: DatabaseConnection; context: ServiceContext }
   | { status: 'failed'; failure: StorageFailure };
 
 async function createEncryptionKey({
@@ -54,30 +52,35 @@ export async function openStorage(
     if (!encryptionKey) {
       return { status: 'failed', failure: 'key_missing' };
     }
-    return {
-      status: 'open',
-      connection: await databaseManager.openDatabase(encryptionKey),
+    const connection = await databaseManager.openDatabase(encryptionKey);
+    const context = {
+      ...services,
+      database: connection.database,
+      blobStore: connection.blobStore,
     };
+    await deleteOrphanedBlobs(context);
+    return { status: 'open', connection, context };
   } catch {
     return { status: 'failed', failure: 'database_unreadable' };
   }
 }
 
 /**
- * Deletes the closed database, its key, reminders and temporary files. Deleting
- * the record file is the commit point: the next launch is then a first run,
- * which replaces the key and repeats the remaining cleanup.
+ * Deletes the closed database, its key and reminders, then opens a first run.
+ * Deleting the record file is the commit point: any later launch is a first run,
+ * which replaces the key and repeats the remaining cleanup. Never rejects.
  */
-export async function deleteStorage({
-  databaseManager,
-  fileSystem,
-  keyStore,
-  notificationScheduler,
-}: StorageServices): Promise<void> {
-  await databaseManager.deleteDatabase();
+export async function resetStorage(
+  services: StorageServices,
+): Promise<OpenStorageResult> {
+  try {
+    await services.databaseManager.deleteDatabase();
+  } catch {
+    return { status: 'failed', failure: 'deletion_failed' };
+  }
   await Promise.allSettled([
-    keyStore.remove(),
-    notificationScheduler.cancelAllNotifications(),
-    deleteTemporaryFiles(fileSystem),
+    services.keyStore.remove(),
+    services.notificationScheduler.cancelAllNotifications(),
   ]);
+  return openStorage(services);
 }

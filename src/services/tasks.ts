@@ -40,18 +40,6 @@ function buildNewTask(context: ServiceContext, input: NewTaskInput): Task {
   };
 }
 
-/** Returns the id of the new task. */
-export function createTask(
-  context: ServiceContext,
-  input: NewTaskInput,
-): string {
-  const task = buildNewTask(context, input);
-  runMoveTransaction(context.database, writer =>
-    writer.upsertRecord('tasks', task),
-  );
-  return task.id;
-}
-
 /** Creates all tasks in one transaction. */
 export function createTasks(
   context: ServiceContext,

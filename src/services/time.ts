@@ -13,3 +13,11 @@ export function getToday({
 }: Pick<ServiceContext, 'clock' | 'localization'>): CalendarDate {
   return getZonedDate(clock.getEpochMs(), localization.getTimeZone());
 }
+
+/** Returns the date of an ISO 8601 timestamp in the device's time zone. */
+export function getLocalDate(
+  { localization }: Pick<ServiceContext, 'localization'>,
+  timestamp: string,
+): CalendarDate {
+  return getZonedDate(Date.parse(timestamp), localization.getTimeZone());
+}

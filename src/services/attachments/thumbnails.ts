@@ -1,6 +1,6 @@
-import type { AttachmentMimeType } from '../domain/records';
-import type { ServiceContext } from './ServiceContext';
-import { deleteTemporaryPath } from './temporaryFiles';
+import type { AttachmentMimeType } from '../../domain/records';
+import type { ServiceContext } from '../ServiceContext';
+import { deleteTemporaryPath } from '../temporaryFiles';
 
 const THUMBNAIL_DIMENSION_PX = 400;
 
