@@ -1,0 +1,12 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { createThemedStyles } from '../../theme';
+
+export function Divider({ inset = 0 }: { inset?: number }): ReactElement {
+  const styles = useStyles();
+  return <View style={[styles.divider, { marginLeft: inset }]} />;
+}
+
+const useStyles = createThemedStyles(colors => ({
+  divider: { height: 1, backgroundColor: colors.border },
+}));

@@ -1,0 +1,24 @@
+import {
+  Ionicons,
+  type IoniconsIconName,
+} from '@react-native-vector-icons/ionicons/static';
+import type { ReactElement } from 'react';
+import { useTheme, type ColorName } from '../../theme';
+
+export type IconName = IoniconsIconName;
+
+interface IconProps {
+  name: IconName;
+  size?: number;
+  color?: ColorName;
+}
+
+/** Decorative: the enclosing control carries the accessibility label. */
+export function Icon({
+  name,
+  size = 20,
+  color = 'textSecondary',
+}: IconProps): ReactElement {
+  const { colors } = useTheme();
+  return <Ionicons name={name} size={size} color={colors[color]} aria-hidden />;
+}

@@ -1,0 +1,75 @@
+import type { PropsWithChildren, ReactElement } from 'react';
+import { View } from 'react-native';
+import {
+  createThemedStyles,
+  RADII,
+  SHADOWS,
+  SPACING,
+  type Tone,
+} from '../../theme';
+import type { IconName } from './Icon';
+import { IconCircle } from './IconCircle';
+import { SplitRow } from './SplitRow';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+interface RowCardProps extends PropsWithChildren {
+  /** The whole row as one sentence. */
+  label: string;
+  icon: IconName;
+  tone: Tone;
+  onPress(): void;
+}
+
+/** A list item on its own card, with an icon beside its lines. */
+export function RowCard({
+  label,
+  icon,
+  tone,
+  onPress,
+  children,
+}: RowCardProps): ReactElement {
+  const styles = useStyles();
+  return (
+    <Touchable label={label} onPress={onPress} style={styles.card}>
+      <IconCircle icon={icon} tone={tone} />
+      <View style={styles.lines}>{children}</View>
+    </Touchable>
+  );
+}
+
+/** children sit opposite text, or below it when both do not fit. */
+export function RowCardLine({
+  text,
+  isTitle,
+  children,
+}: PropsWithChildren<{ text: string; isTitle?: boolean }>): ReactElement {
+  const styles = useStyles();
+  return (
+    <SplitRow>
+      <Text
+        variant={isTitle ? 'rowTitle' : 'small'}
+        color={isTitle ? 'text' : 'textSecondary'}
+        numberOfLines={isTitle ? 2 : undefined}
+        style={styles.text}
+      >
+        {text}
+      </Text>
+      {children}
+    </SplitRow>
+  );
+}
+
+const useStyles = createThemedStyles(colors => ({
+  card: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    padding: SPACING.md,
+    borderRadius: RADII.control,
+    backgroundColor: colors.surface,
+    boxShadow: SHADOWS.card,
+  },
+  lines: { flex: 1, gap: SPACING.xxs },
+  text: { flexGrow: 1, flexBasis: '48%' },
+}));

@@ -1,0 +1,10 @@
+import { createContext } from 'react';
+import type { ServiceContext } from '../services/ServiceContext';
+import { useRequiredContext } from './useRequiredContext';
+
+export const ServicesContext = createContext<ServiceContext | null>(null);
+
+/** Returns the first argument of service functions. Requires open storage. */
+export function useServices(): ServiceContext {
+  return useRequiredContext(ServicesContext, 'ServicesContext');
+}

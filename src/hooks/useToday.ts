@@ -1,0 +1,9 @@
+import { createContext } from 'react';
+import type { CalendarDate } from '../domain/dates';
+import { useRequiredContext } from './useRequiredContext';
+
+export const TodayContext = createContext<CalendarDate | null>(null);
+
+export function useToday(): CalendarDate {
+  return useRequiredContext(TodayContext, 'TodayContext');
+}
