@@ -1,0 +1,8 @@
+import type { PropsWithChildren, ReactElement } from 'react';
+import { useColorScheme } from 'react-native';
+import { DARK_THEME, LIGHT_THEME, ThemeContext } from '../../theme';
+
+export function ThemeProvider({ children }: PropsWithChildren): ReactElement {
+  const theme = useColorScheme() === 'dark' ? DARK_THEME : LIGHT_THEME;
+  return <ThemeContext value={theme}>{children}</ThemeContext>;
+}
