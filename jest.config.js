@@ -12,7 +12,7 @@ const ESM_PACKAGE_PATTERNS = [
 
 module.exports = {
   preset: '@react-native/jest-preset',
-  resolver: 'react-native-worklets/jest/resolver',
+  resolver: '<rootDir>/test/resolver.js',
   roots: ['<rootDir>/src', '<rootDir>/test'],
   setupFiles: ['react-native-gesture-handler/jestSetup'],
   setupFilesAfterEnv: ['<rootDir>/test/setup.ts'],

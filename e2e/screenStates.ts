@@ -247,6 +247,9 @@ export async function openScreenState(
 ) {
   await openScenario(page, scenario, `&fontScale=${fontScale}`);
   await pressButtons(page, ...buttons);
-  await finishSetup?.(page);
+  if (finishSetup) {
+    await page.waitForTimeout(ANIMATION_TIMEOUT_MS);
+    await finishSetup(page);
+  }
   await page.waitForTimeout(ANIMATION_TIMEOUT_MS);
 }

@@ -24,6 +24,7 @@ type FileServices = Pick<
 export function createFileServices({
   camera,
   documentPicker,
+  fileExporter,
   fileSystem,
 }: FakeDeviceServices): FileServices {
   const readBlob = (path: string): Blob =>
@@ -94,6 +95,7 @@ export function createFileServices({
         writeResizedImage(readBlob(path), maxDimensionPx),
     },
     fileExporter: {
+      ...fileExporter,
       async saveFile(file) {
         downloadFile(file);
         return 'saved';

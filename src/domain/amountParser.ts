@@ -29,12 +29,14 @@ const WHOLE_AMOUNT_DASH_PATTERN = /(\d)[.,:][-–—]{1,2}(?!\d)/;
 const NEGATIVE_PATTERN = /[-−–—]|\(.*\)/;
 /** Captures the prefix, the number and the suffix. A period after a letter ends an abbreviation. */
 const AMOUNT_PATTERN =
-  /^((?:[^\d.,\u066b]|[a-z]\.)*?)(\d[\d .,\u066b]*|[.,\u066b]\d+)(\D*)$/i;
+  /^((?:[a-z]\.|[^\d.,\u066b])*)(\d[\d .,\u066b]*|[.,\u066b]\d+)(\D*)$/i;
 const CURRENCY_SYMBOL_PATTERN =
-  /^([a-z]{0,3}[$¢£¤¥֏؋৳฿៛\u20a0-\u20cf]|kr|zł|kč|ft|fr|sfr|lei|rs|rp|rm|r|tl|euros?|руб|грн|円|元|원)\.?$/i;
+  /^([a-z]{0,3}[$£¤¥֏؋৳฿៛\u20a0-\u20cf]|kr|zł|kč|ft|fr|sfr|lei|rs|rp|rm|r|tl|euros?|руб|грн|円|元|원)\.?$/i;
 /** Groups of three digits, or the Indian groups of two, with one separator throughout. */
 const GROUPED_INTEGER_PATTERN =
   /^[1-9](?:\d{0,2}([., ])\d{3}(?:\1\d{3})*|\d?([, ])(?:\d{2}\2)+\d{3})$/;
+/** Superscript, subscript and circled digits, which normalization would turn into plain ones. */
+const DECORATED_DIGIT_PATTERN = /[²³¹\u2070-\u2089\u2460-\u24ff]/;
 const MAX_INPUT_LENGTH = 60;
 
 function createError(code: AmountErrorCode, message: string): AmountError {
@@ -54,6 +56,7 @@ function findAffixError(affix: string, currency: string): AmountError | null {
   const code = affix.toUpperCase();
   if (
     affix === '' ||
+    affix === '+' ||
     code === currency ||
     CURRENCY_SYMBOL_PATTERN.test(affix)
   ) {
@@ -156,7 +159,7 @@ export function parseAmount(
 
   const [, prefix = '', numberText, suffix = ''] =
     AMOUNT_PATTERN.exec(normalizedText) ?? [];
-  if (numberText === undefined) {
+  if (numberText === undefined || DECORATED_DIGIT_PATTERN.test(text)) {
     return NOT_A_NUMBER_ERROR;
   }
   const affixText = `${prefix} ${suffix}`;

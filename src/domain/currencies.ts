@@ -9,6 +9,7 @@ import { compareStrings } from './sorting';
 export interface Currency {
   code: string;
   name: string;
+  countries: string[];
   /** ISO 4217 number of decimal places. */
   exponent: number;
 }
@@ -26,7 +27,12 @@ const SUCCESSOR_CODES: Record<string, string> = {
   CUC: 'CUP',
 };
 const ADDED_CURRENCIES: Currency[] = [
-  { code: 'XCG', name: 'Caribbean Guilder', exponent: 2 },
+  {
+    code: 'XCG',
+    name: 'Caribbean Guilder',
+    countries: ['Curaçao', 'Sint Maarten'],
+    exponent: 2,
+  },
 ];
 
 const EXCLUDED_CODES = new Set([
@@ -37,9 +43,10 @@ const DEFAULT_EXPONENT = 2;
 
 export const ISO_CURRENCIES: readonly Currency[] = isoCurrencies
   .filter(({ code }) => !EXCLUDED_CODES.has(code))
-  .map(({ code, currency, digits }) => ({
+  .map(({ code, currency, countries, digits }) => ({
     code,
     name: currency,
+    countries,
     exponent: digits,
   }))
   .concat(ADDED_CURRENCIES)
@@ -60,8 +67,13 @@ export function searchCurrencies(
   preferredCodes: readonly string[],
 ): Currency[] {
   const terms = parseSearchTerms(query);
-  const matches = ISO_CURRENCIES.filter(({ code, name }) =>
-    containsAllTerms([normalizeSearchText(`${code} ${name}`)], terms),
+  const matches = ISO_CURRENCIES.filter(
+    ({ code, name, countries }) =>
+      terms.length === 0 ||
+      containsAllTerms(
+        [normalizeSearchText([code, name, ...countries].join(' '))],
+        terms,
+      ),
   );
   const leadingMatches = [
     query.trim().toUpperCase(),

@@ -52,7 +52,7 @@ function createOptionalTextSchema(
 }
 
 const idSchema = z.guid();
-const calendarDateSchema = z.iso.date('Choose a date');
+const calendarDateSchema = z.iso.date();
 /** Normalized to UTC with milliseconds, so string order is time order. */
 const instantSchema = z.iso
   .datetime({ offset: true })
@@ -61,7 +61,7 @@ const instantSchema = z.iso
 export const moveSchema = z.object({
   id: idSchema,
   name: createTextSchema(80).min(1, 'Enter a name for this move'),
-  departureDate: calendarDateSchema,
+  departureDate: z.iso.date('Choose the day you leave'),
   origin: createTextSchema(120),
   destination: createTextSchema(120),
   currency: z.string().regex(/^[A-Z]{3}$/, 'Choose a currency'),

@@ -10,4 +10,6 @@ export interface FileExporter {
   /** Opens the share sheet. The receiving app can read the file after this resolves. */
   shareFile(file: ExportFile): Promise<void>;
   shareText(content: { subject: string; message: string }): Promise<void>;
+  /** Cancels a share or save sheet that is drawn above the app's views. */
+  cancelOpenSheet(): void;
 }

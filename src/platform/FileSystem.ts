@@ -22,6 +22,6 @@ export interface FileSystem {
   moveFile(sourcePath: string, destinationPath: string): Promise<void>;
   /** Recursive. Resolves when path does not exist. */
   deletePath(path: string): Promise<void>;
-  /** Lists the direct children of cacheDirectory and, on iOS, of the app's tmp directory. */
+  /** Lists the direct children of cacheDirectory and, on iOS, of the app's tmp directory, except the system's own entries. */
   listTemporaryPaths(): Promise<string[]>;
 }

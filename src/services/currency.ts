@@ -4,6 +4,8 @@ import type { ServiceContext } from './ServiceContext';
 import { getTimestamp } from './time';
 import { runMoveTransaction } from './transactions';
 
+const ISO_EXPONENTS = [0, 2, 3];
+
 /** Returns the lowest exponent, from minExponent up, that rounds none of amountsMinor. */
 function findLosslessExponent(
   amountsMinor: readonly number[],
@@ -11,14 +13,15 @@ function findLosslessExponent(
   minExponent: number,
 ): number {
   const isLossless = (exponent: number): boolean =>
+    exponent >= currentExponent ||
     amountsMinor.every(
       amountMinor => amountMinor % 10 ** (currentExponent - exponent) === 0,
     );
-  let exponent = minExponent;
-  while (exponent < currentExponent && !isLossless(exponent)) {
-    exponent += 1;
-  }
-  return exponent;
+  return (
+    ISO_EXPONENTS.find(
+      exponent => exponent >= minExponent && isLossless(exponent),
+    ) ?? currentExponent
+  );
 }
 
 /** Relabels every amount with currency, keeping each face value. */

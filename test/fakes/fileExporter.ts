@@ -38,6 +38,7 @@ export function createFakeFileExporter(
     async shareFile(file) {
       exporter.sharedFiles.push(readExportedFile(file));
     },
+    cancelOpenSheet: () => undefined,
     async shareText(content) {
       exporter.sharedTexts.push(content);
     },

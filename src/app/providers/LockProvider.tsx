@@ -31,6 +31,7 @@ export function LockProvider({ children }: PropsWithChildren): ReactElement {
     if (isLocked) {
       // No timeout runs while locked, so a slow PIN entry cannot lock the app again.
       Keyboard.dismiss();
+      services.fileExporter.cancelOpenSheet();
       return undefined;
     }
     return subscribeToLockTimeout(services, () => setIsLocked(true));

@@ -14,6 +14,7 @@ import {
   type OverlayPhase,
   type Overlays,
 } from '../../components/modals/overlayContexts';
+import { dismissToast } from '../../components/modals/ToastHost';
 import { TRANSITION_MS } from '../../theme';
 
 interface OverlayEntry {
@@ -29,6 +30,7 @@ function createOverlays(
 
   function mountOverlay(element: ReactElement): () => void {
     const key = nextKey++;
+    dismissToast();
     Keyboard.dismiss();
     setEntries(entries => [...entries, { key, element, isClosing: false }]);
     return () => {

@@ -2,10 +2,14 @@ import type { ReactElement } from 'react';
 import { useWatch, type FieldValues } from 'react-hook-form';
 import { formatAmount } from '../../domain/amountFormat';
 import { parseAmount } from '../../domain/amountParser';
+import { useIsSingleColumn } from '../../hooks/useIsSingleColumn';
 import { useAmountFormat } from '../../hooks/useMove';
 import { SplitRow } from '../ui/SplitRow';
 import { Text } from '../ui/Text';
 import { TextField, type TextFieldProps } from './TextField';
+
+/** Longer text does not fit the field in a large variant. */
+const MAX_LARGE_TEXT_LENGTH = 13;
 
 interface AmountFieldProps<
   Values extends FieldValues,
@@ -22,13 +26,16 @@ export function AmountField<Values extends FieldValues, Output>({
   ...props
 }: AmountFieldProps<Values, Output>): ReactElement {
   const format = useAmountFormat();
-  const result = parseAmount(
-    useWatch({ control: props.control, name: props.name }),
-    format,
-  );
+  const text: string = useWatch({ control: props.control, name: props.name });
+  const result = parseAmount(text, format);
+  const variant =
+    useIsSingleColumn() || text.length > MAX_LARGE_TEXT_LENGTH
+      ? 'body'
+      : props.variant;
   return (
     <TextField
       {...props}
+      variant={variant}
       prefix={format.currency}
       placeholder="0"
       inputMode="decimal"

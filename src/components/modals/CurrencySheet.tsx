@@ -61,7 +61,7 @@ export function CurrencySheet({
       <SheetHeader title={TITLE} onDismiss={() => onClose()} />
       <View style={styles.search}>
         <SearchField
-          label="Search by name or code"
+          label="Search name, country or code"
           value={query}
           onChangeText={setQuery}
         />

@@ -20,6 +20,10 @@ export function showSuccessToast(message: string): void {
   Toast.show({ type: 'success', text1: message });
 }
 
+export function dismissToast(): void {
+  Toast.hide();
+}
+
 function SuccessToast({
   message,
   isVisible,

@@ -96,7 +96,7 @@ const useStyles = createThemedStyles(colors => ({
     alignItems: 'center',
     gap: SPACING.xs,
     paddingHorizontal: SPACING.md,
-    borderRadius: RADII.full,
+    borderRadius: RADII.sheet,
     borderWidth: 1,
     borderColor: colors.border,
     backgroundColor: colors.surface,

@@ -7,6 +7,7 @@ import { Text } from './Text';
 const CHARACTER_WIDTH_EM = 0.56;
 const CAPITAL_WIDTH_EM = 0.72;
 const PREFIX_SCALE = 0.6;
+const MIN_LINE_HEIGHT_EM = 1.2;
 
 interface FittedTextProps {
   text: string;
@@ -28,16 +29,29 @@ export function FittedText({
     text.length * CHARACTER_WIDTH_EM +
     prefixText.length * CAPITAL_WIDTH_EM * PREFIX_SCALE;
   const fontSize = Math.min(
-    TEXT_STYLES[variant].fontSize,
-    Math.floor(width / widthEm / fontScale),
+    TEXT_STYLES[variant].fontSize * fontScale,
+    Math.floor(width / widthEm),
+  );
+  const lineHeight = Math.max(
+    fontSize * MIN_LINE_HEIGHT_EM,
+    TEXT_STYLES[variant].lineHeight,
   );
   return (
     // A hidden screen reports a width of 0.
     <View
       onLayout={event => setWidth(event.nativeEvent.layout.width || Infinity)}
     >
-      <Text variant={variant} isNumeric style={{ fontSize }}>
-        <Text variant={variant} style={{ fontSize: fontSize * PREFIX_SCALE }}>
+      <Text
+        variant={variant}
+        isNumeric
+        allowFontScaling={false}
+        style={{ fontSize, lineHeight }}
+      >
+        <Text
+          variant={variant}
+          allowFontScaling={false}
+          style={{ fontSize: fontSize * PREFIX_SCALE, lineHeight }}
+        >
           {prefixText}
         </Text>
         {text}

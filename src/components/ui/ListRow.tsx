@@ -7,6 +7,7 @@ import {
 } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { joinLabels } from '../../domain/labels';
+import { useIsSingleColumn } from '../../hooks/useIsSingleColumn';
 import { SIZES, SPACING, type Tone } from '../../theme';
 import { Divider } from './Divider';
 import { Icon, type IconName } from './Icon';
@@ -44,6 +45,8 @@ export function ListRow({
   isChecked,
   ...props
 }: ListRowProps): ReactElement {
+  // Large text takes the icon's width.
+  const isSingleColumn = useIsSingleColumn();
   return (
     <Touchable
       {...props}
@@ -51,7 +54,9 @@ export function ListRow({
       aria-checked={isChecked}
       style={styles.row}
     >
-      {icon && <IconCircle icon={icon} tone={tone} size={ICON_SIZE} />}
+      {icon && !isSingleColumn && (
+        <IconCircle icon={icon} tone={tone} size={ICON_SIZE} />
+      )}
       <View style={styles.texts}>
         <Text
           variant="bodyMedium"
@@ -78,11 +83,12 @@ export function ListRow({
 
 /** Separates ListRows that have icons with dividers. */
 export function ListGroup({ children }: PropsWithChildren): ReactElement {
+  const inset = useIsSingleColumn() ? 0 : ICON_SIZE + SPACING.md;
   return (
     <View style={styles.group}>
       {Children.toArray(children).map((row, index) => (
         <Fragment key={index}>
-          {index > 0 && <Divider inset={ICON_SIZE + SPACING.md} />}
+          {index > 0 && <Divider inset={inset} />}
           {row}
         </Fragment>
       ))}

@@ -1,5 +1,6 @@
 import type { PropsWithChildren, ReactElement } from 'react';
 import { View } from 'react-native';
+import { useIsSingleColumn } from '../../hooks/useIsSingleColumn';
 import {
   createThemedStyles,
   RADII,
@@ -9,7 +10,7 @@ import {
 } from '../../theme';
 import type { IconName } from './Icon';
 import { IconCircle } from './IconCircle';
-import { SplitRow } from './SplitRow';
+import { SplitRow, useLeadingCellStyle } from './SplitRow';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -30,9 +31,10 @@ export function RowCard({
   children,
 }: RowCardProps): ReactElement {
   const styles = useStyles();
+  const isSingleColumn = useIsSingleColumn();
   return (
     <Touchable label={label} onPress={onPress} style={styles.card}>
-      <IconCircle icon={icon} tone={tone} />
+      {!isSingleColumn && <IconCircle icon={icon} tone={tone} />}
       <View style={styles.lines}>{children}</View>
     </Touchable>
   );
@@ -44,14 +46,14 @@ export function RowCardLine({
   isTitle,
   children,
 }: PropsWithChildren<{ text: string; isTitle?: boolean }>): ReactElement {
-  const styles = useStyles();
+  const textStyle = useLeadingCellStyle();
   return (
     <SplitRow>
       <Text
         variant={isTitle ? 'rowTitle' : 'small'}
         color={isTitle ? 'text' : 'textSecondary'}
         numberOfLines={isTitle ? 2 : undefined}
-        style={styles.text}
+        style={textStyle}
       >
         {text}
       </Text>
@@ -71,5 +73,4 @@ const useStyles = createThemedStyles(colors => ({
     boxShadow: SHADOWS.card,
   },
   lines: { flex: 1, gap: SPACING.xxs },
-  text: { flexGrow: 1, flexBasis: '48%' },
 }));

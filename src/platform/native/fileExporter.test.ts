@@ -90,3 +90,9 @@ describe('sharing', () => {
     await expect(fileExporter.shareFile(FILE)).rejects.toThrow('activityError');
   });
 });
+
+test('cancelOpenSheet calls the iOS SystemSheets module', () => {
+  NativeModules.SystemSheets = { cancelPresentedSheet: jest.fn() };
+  fileExporter.cancelOpenSheet();
+  expect(NativeModules.SystemSheets.cancelPresentedSheet).toHaveBeenCalled();
+});

@@ -1,4 +1,5 @@
 import { saveDocuments } from '@react-native-documents/picker';
+import { NativeModules, Platform } from 'react-native';
 import Share from 'react-native-share';
 import type { FileExporter } from '../FileExporter';
 import { isCancellationError } from './documentPickerErrors';
@@ -34,5 +35,11 @@ export const fileExporter: FileExporter = {
   },
   async shareText({ subject, message }) {
     await Share.open({ subject, message, failOnCancel: false });
+  },
+  cancelOpenSheet() {
+    // Implemented in ios/Handback/SystemSheets.m. Android's sheets belong to other apps.
+    if (Platform.OS === 'ios') {
+      NativeModules.SystemSheets.cancelPresentedSheet();
+    }
   },
 };

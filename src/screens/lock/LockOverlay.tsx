@@ -66,8 +66,10 @@ export function LockOverlay({
         label="Try again"
         variant="inverse"
         icon="finger-print"
-        isDisabled={status === 'prompting'}
-        onPress={attemptUnlock}
+        // Not awaited: Android can drop a prompt without settling it, and the button must stay usable.
+        onPress={() => {
+          attemptUnlock();
+        }}
       />
     </BrandScreen>
   );

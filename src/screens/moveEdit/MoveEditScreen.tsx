@@ -2,6 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import type { ScreenProps } from '../../app/navigation/routes';
+import { FormCard } from '../../components/forms/FormCard';
 import {
   MoveFields,
   moveFormSchema,
@@ -10,7 +11,6 @@ import {
 import { TextField } from '../../components/forms/TextField';
 import { ScrollScreen } from '../../components/layout/ScrollScreen';
 import { Button } from '../../components/ui/Button';
-import { Card } from '../../components/ui/Card';
 import { Text } from '../../components/ui/Text';
 import { useDialogs } from '../../hooks/useDialogs';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
@@ -42,15 +42,15 @@ export function MoveEditScreen({
       isForm
       footer={<Button label="Save" onPress={handleSubmit(saveMove)} />}
     >
-      <Card>
+      <FormCard>
         <MoveFields control={control} />
         {formState.dirtyFields.departureDate && (
           <Text variant="small" color="textSecondary">
             Task deadlines keep their own dates.
           </Text>
         )}
-      </Card>
-      <Card title="Your details">
+      </FormCard>
+      <FormCard title="Your details">
         <Text variant="small" color="textSecondary">
           Shown in reports and follow-up messages.
         </Text>
@@ -69,7 +69,7 @@ export function MoveEditScreen({
           multiline
           autoCapitalize="words"
         />
-      </Card>
+      </FormCard>
     </ScrollScreen>
   );
 }

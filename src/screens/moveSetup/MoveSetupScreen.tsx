@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useRestoreFlow } from '../../components/backup/useRestoreFlow';
 import { FieldScrollView } from '../../components/forms/FieldScrollView';
+import { FormCard } from '../../components/forms/FormCard';
 import {
   MoveFields,
   moveFormSchema,
@@ -13,7 +14,6 @@ import {
 import { Gradient } from '../../components/layout/Gradient';
 import { ScreenContainer } from '../../components/layout/ScreenContainer';
 import { Button } from '../../components/ui/Button';
-import { Card } from '../../components/ui/Card';
 import { Logo } from '../../components/ui/Logo';
 import { Text } from '../../components/ui/Text';
 import { getDefaultCurrencyCode } from '../../domain/currencies';
@@ -82,10 +82,10 @@ export function MoveSetupScreen(): ReactElement {
         </View>
         <View style={styles.body}>
           <View style={styles.bodyBackground} />
-          <Card style={styles.card}>
+          <FormCard>
             <MoveFields control={control} />
             <CurrencyField code={currency} onChange={setCurrency} />
-          </Card>
+          </FormCard>
         </View>
       </FieldScrollView>
     </ScreenContainer>
@@ -119,5 +119,4 @@ const useStyles = createThemedStyles(colors => ({
     left: 0,
     backgroundColor: colors.background,
   },
-  card: { gap: SPACING.lg },
 }));

@@ -5,10 +5,10 @@ import type { ScreenProps } from '../../app/navigation/routes';
 import { AmountField } from '../../components/forms/AmountField';
 import { ChipField } from '../../components/forms/ChipField';
 import { DeadlineField } from '../../components/forms/DeadlineField';
+import { FormCard } from '../../components/forms/FormCard';
 import { TextField } from '../../components/forms/TextField';
 import { ScrollScreen } from '../../components/layout/ScrollScreen';
 import { Button } from '../../components/ui/Button';
-import { Card } from '../../components/ui/Card';
 import { CATEGORY_LABELS } from '../../domain/labels';
 import { TASK_CATEGORIES, type Task } from '../../domain/records';
 import { useTask } from '../../hooks/useDatabaseQuery';
@@ -86,7 +86,7 @@ export function TaskEditScreen({
           onPress={() => navigation.replace('TaskTemplates')}
         />
       )}
-      <Card>
+      <FormCard>
         <TextField
           control={control}
           name="title"
@@ -108,15 +108,15 @@ export function TaskEditScreen({
           placeholder="Company or landlord"
           autoCapitalize="words"
         />
-      </Card>
-      <Card>
+      </FormCard>
+      <FormCard>
         <DeadlineField control={control} name="deadline" />
         <ReminderFields
           control={control}
           isTaskClosed={task?.status === 'closed'}
         />
-      </Card>
-      <Card>
+      </FormCard>
+      <FormCard>
         <AmountField
           control={control}
           name="expectedRefundMinor"
@@ -138,7 +138,7 @@ export function TaskEditScreen({
           isOptional
           multiline
         />
-      </Card>
+      </FormCard>
       {task && (
         <Button
           label="Delete task"

@@ -61,5 +61,5 @@ export function PrivacyCard(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  action: { maxWidth: '40%' },
+  action: { maxWidth: '42%' },
 });

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { IconCircle } from '../../../components/ui/IconCircle';
-import { SplitRow } from '../../../components/ui/SplitRow';
+import { SplitRow, useLeadingCellStyle } from '../../../components/ui/SplitRow';
 import { Text } from '../../../components/ui/Text';
 import { Touchable } from '../../../components/ui/Touchable';
 import { formatAmount } from '../../../domain/amountFormat';
@@ -29,6 +29,7 @@ export function AmountRecordRow({
 }: AmountRecordRowProps): ReactElement {
   const amountText = formatAmount(record.amountMinor, useAmountFormat());
   const dateText = formatShortDate(record.date, useToday());
+  const textStyle = useLeadingCellStyle();
   const isDeduction = 'reason' in record;
   const description = isDeduction ? record.reason : record.note;
   const statusText = isDeduction && DEDUCTION_STATUS_LABELS[record.status];
@@ -51,7 +52,7 @@ export function AmountRecordRow({
         size={36}
       />
       <SplitRow style={styles.content}>
-        <View style={styles.texts}>
+        <View style={textStyle}>
           <Text variant="smallMedium" numberOfLines={2}>
             {description ?? 'Payment'}
           </Text>
@@ -80,5 +81,4 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.xs,
   },
   content: { flex: 1 },
-  texts: { flexGrow: 1, flexBasis: '48%' },
 });

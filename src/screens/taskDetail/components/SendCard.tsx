@@ -27,7 +27,7 @@ export function SendCard({ task }: { task: Task }): ReactElement | null {
             icon="chatbubble-ellipses"
             tone="secondary"
             title="Follow-up message"
-            subtitle="A polite draft with the dates and amounts"
+            subtitle="A polite draft, ready to edit"
             onPress={() => navigation.navigate('FollowUp', { taskId: task.id })}
           />
         )}

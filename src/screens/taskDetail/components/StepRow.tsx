@@ -104,8 +104,13 @@ export function StepRow({
 }
 
 const useStyles = createThemedStyles(colors => ({
-  row: { flex: 1, minHeight: SIZES.control, justifyContent: 'center' },
-  staticRow: { flex: 1, minHeight: SIZES.control },
+  row: {
+    flex: 1,
+    minHeight: SIZES.control,
+    paddingVertical: SPACING.xs,
+    justifyContent: 'center',
+  },
+  staticRow: { flex: 1, minHeight: SIZES.control, paddingVertical: SPACING.xs },
   action: {
     minHeight: SIZES.chip,
     justifyContent: 'center',
