@@ -22,6 +22,8 @@ async function startPreview(): Promise<void> {
   if (parameters.get('persist') !== 'false') {
     persistStorageOnChange(device);
   }
+  // The benchmark times the launch from this mark.
+  performance.mark('interaction-start');
   createRoot(document.getElementById('root') as HTMLElement).render(
     <App platform={platform} />,
   );

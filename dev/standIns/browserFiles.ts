@@ -9,7 +9,11 @@ export function chooseFiles(
       accept,
       multiple: allowMultiple,
     });
-    input.addEventListener('change', () => resolve([...(input.files ?? [])]));
+    input.addEventListener('change', () => {
+      // The benchmark excludes the time that the dialog was open.
+      performance.mark('interaction-start');
+      resolve([...(input.files ?? [])]);
+    });
     input.addEventListener('cancel', () => resolve([]));
     input.click();
   });
