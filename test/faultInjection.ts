@@ -11,7 +11,7 @@ const IO_METHODS = {
     'moveFile',
     'deletePath',
   ],
-  blobStore: ['writeBlob', 'readBlob', 'listBlobIds', 'deleteBlobs'],
+  blobStore: ['appendChunk', 'readChunk', 'listBlobIds', 'deleteBlobs'],
   databaseManager: ['hasDatabase', 'openDatabase', 'deleteDatabase'],
   documentPicker: ['pickDocuments', 'copyDocument', 'releaseDocument'],
   imageResizer: ['resizeImage'],

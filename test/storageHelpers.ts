@@ -1,13 +1,14 @@
-import { fromUint8Array } from 'js-base64';
 import {
   TASK_CHILD_TABLE_NAMES,
   type Attachment,
   type TableName,
 } from '../src/domain/records';
 import { compareStrings } from '../src/domain/sorting';
+import { createBlobFromFile, streamBlobBase64 } from '../src/services/blobs';
 import type { ServiceContext } from '../src/services/ServiceContext';
 import { buildAttachment, insertRecords } from './builders';
 import type { FakeDeviceServices } from './fakes/deviceServices';
+import { buildPickedFile } from './operationHelpers';
 import { buildFileBytes } from './sampleFiles';
 
 /** Reads the fake's persistent state, bypassing the app's cache. */
@@ -19,7 +20,9 @@ export function listStoredRecords<Table extends TableName>(
 }
 
 export function listStoredBlobs(device: FakeDeviceServices) {
-  return [...(device.databaseManager.files?.blobs.values() ?? [])];
+  return [...(device.databaseManager.files?.blobs.values() ?? [])].map(
+    chunks => new Uint8Array(Buffer.concat(chunks)),
+  );
 }
 
 export async function insertAttachment(
@@ -27,28 +30,43 @@ export async function insertAttachment(
   overrides: Partial<Attachment> & { taskId: string },
   bytes = buildFileBytes('pdf'),
 ) {
-  const attachment = buildAttachment({ sizeBytes: bytes.length, ...overrides });
-  await context.blobStore.writeBlob(attachment.blobId, fromUint8Array(bytes));
+  const file = buildPickedFile(context.fileSystem, 'attachment', bytes);
+  const blobId = await createBlobFromFile(
+    context,
+    await file.openFile(),
+    bytes.length,
+  );
+  await file.releaseFile();
+  const attachment = buildAttachment({
+    sizeBytes: bytes.length,
+    blobId,
+    ...overrides,
+  });
   insertRecords(context.database, { attachments: [attachment] });
   return attachment;
 }
 
+async function readBlobBase64(context: ServiceContext, blobId: string) {
+  let content = '';
+  await streamBlobBase64(context, blobId, async base64 => {
+    content += base64;
+  });
+  return content;
+}
+
 /** Returns everything that a backup covers, in id order, with base64 content in place of blob ids. */
-export async function readMoveSnapshot({
-  database,
-  blobStore,
-}: ServiceContext) {
+export async function readMoveSnapshot(context: ServiceContext) {
   const snapshot: Record<string, unknown[]> = {};
   for (const table of ['moves', 'tasks', ...TASK_CHILD_TABLE_NAMES] as const) {
-    const records = [...database.listRecords(table)].sort((left, right) =>
-      compareStrings(left.id, right.id),
+    const records = [...context.database.listRecords(table)].sort(
+      (left, right) => compareStrings(left.id, right.id),
     );
     snapshot[table] = await Promise.all(
       records.map(async record =>
         'blobId' in record
           ? {
               ...record,
-              blobId: fromUint8Array(await blobStore.readBlob(record.blobId)),
+              blobId: await readBlobBase64(context, record.blobId),
             }
           : record,
       ),

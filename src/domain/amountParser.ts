@@ -21,7 +21,8 @@ interface AmountError {
 export type AmountParseResult =
   { isValid: true; amountMinor: number } | AmountError;
 
-const ARABIC_DECIMAL_SEPARATOR = '\u066b';
+// \u066b is the Arabic decimal separator.
+
 /** Whitespace, apostrophes and the Arabic thousands separator only ever group. */
 const GROUPING_ONLY_PATTERN = /[\s'’\u066c]+/g;
 /** "60,-" and "60.–" are whole amounts in German, Dutch and Nordic prices. */

@@ -1,8 +1,9 @@
 import { data as isoCurrencies } from 'currency-codes';
 import {
-  containsAllTerms,
+  findMatches,
   normalizeSearchText,
   parseSearchTerms,
+  type SearchEntry,
 } from './search';
 import { compareStrings } from './sorting';
 
@@ -61,20 +62,20 @@ export function getCurrencyExponent(code: string): number {
   return findCurrency(code)?.exponent ?? DEFAULT_EXPONENT;
 }
 
+let searchIndex: SearchEntry<Currency>[] | undefined;
+
 /** Returns the currencies that match query, with an exact code and then preferredCodes first. */
 export function searchCurrencies(
   query: string,
   preferredCodes: readonly string[],
 ): Currency[] {
-  const terms = parseSearchTerms(query);
-  const matches = ISO_CURRENCIES.filter(
-    ({ code, name, countries }) =>
-      terms.length === 0 ||
-      containsAllTerms(
-        [normalizeSearchText([code, name, ...countries].join(' '))],
-        terms,
-      ),
-  );
+  searchIndex ??= ISO_CURRENCIES.map(currency => ({
+    item: currency,
+    text: normalizeSearchText(
+      [currency.code, currency.name, ...currency.countries].join(' '),
+    ),
+  }));
+  const matches = findMatches(searchIndex, parseSearchTerms(query));
   const leadingMatches = [
     query.trim().toUpperCase(),
     ...preferredCodes,

@@ -17,8 +17,8 @@ const EXTENSIONS: Record<AttachmentMimeType, readonly [string, ...string[]]> = {
 const MAX_STEM_BYTES = 200;
 
 // Path separators, control characters, direction overrides and characters that Windows forbids.
-// eslint-disable-next-line no-control-regex
 const UNSAFE_CHARACTER_PATTERN =
+  // eslint-disable-next-line no-control-regex
   /[\u0000-\u001f\u007f/\\:*?"<>|\u202a-\u202e\u2066-\u2069]+/g;
 const WINDOWS_RESERVED_NAME_PATTERN = /^(con|prn|aux|nul|com\d|lpt\d)(\.|$)/i;
 

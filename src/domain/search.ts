@@ -74,22 +74,33 @@ const getDeductionsText = memoizeByIdentity(
     ),
 );
 
-/** Returns the normalized searchable texts of one task, computing each only once. */
-export function getSearchTexts(
+/** Returns the searchable text of one task, normalizing each record only once. */
+export function getSearchText(
   task: Task,
   entries: readonly ActivityEntry[],
   deductions: readonly Deduction[],
-): string[] {
+): string {
   return [
     getTaskText(task),
     getEntriesText(entries),
     getDeductionsText(deductions),
-  ];
+  ].join('\n');
 }
 
-export function containsAllTerms(
-  normalizedTexts: readonly string[],
+export interface SearchEntry<Item> {
+  item: Item;
+  /** The output of normalizeSearchText. */
+  text: string;
+}
+
+/** Returns the items whose text contains every term. */
+export function findMatches<Item>(
+  index: readonly SearchEntry<Item>[],
   terms: readonly string[],
-): boolean {
-  return terms.every(term => normalizedTexts.some(text => text.includes(term)));
+): Item[] {
+  let matches = index;
+  for (const term of terms) {
+    matches = matches.filter(entry => entry.text.includes(term));
+  }
+  return matches.map(entry => entry.item);
 }

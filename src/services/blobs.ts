@@ -1,10 +1,11 @@
 import { fromUint8Array } from 'js-base64';
 import type { BlobStore } from '../platform/BlobStore';
 import { createSerialQueue, type SerialQueue } from '../platform/serialQueue';
+import { createId } from './ids';
 import type { ServiceContext } from './ServiceContext';
 
 /** A multiple of 3, so that the base64 chunks concatenate without padding. */
-const BASE64_CHUNK_BYTES = 3 * 256 * 1024;
+export const BLOB_CHUNK_BYTES = 3 * 512 * 1024;
 
 const queuesByStore = new WeakMap<BlobStore, SerialQueue>();
 
@@ -56,12 +57,34 @@ export async function streamBlobBase64(
   blobId: string,
   consumeChunk: (base64: string) => Promise<void>,
 ): Promise<void> {
-  const bytes = await blobStore.readBlob(blobId);
-  for (let offset = 0; offset < bytes.length; offset += BASE64_CHUNK_BYTES) {
-    await consumeChunk(
-      fromUint8Array(bytes.subarray(offset, offset + BASE64_CHUNK_BYTES)),
+  for (let chunkIndex = 0; ; chunkIndex++) {
+    const bytes = await blobStore.readChunk(blobId, chunkIndex);
+    if (!bytes) {
+      return;
+    }
+    await consumeChunk(fromUint8Array(bytes));
+  }
+}
+
+/** Copies the file at path into a new blob and resolves its id. Call it inside runBlobOperation. */
+export async function createBlobFromFile(
+  { blobStore, fileSystem }: ServiceContext,
+  path: string,
+  sizeBytes: number,
+): Promise<string> {
+  const blobId = createId();
+  for (
+    let startByte = 0;
+    startByte < sizeBytes;
+    startByte += BLOB_CHUNK_BYTES
+  ) {
+    const endByte = Math.min(startByte + BLOB_CHUNK_BYTES, sizeBytes);
+    await blobStore.appendChunk(
+      blobId,
+      await fileSystem.readBase64Range(path, startByte, endByte),
     );
   }
+  return blobId;
 }
 
 /** Writes the decrypted blob to outputPath, which must not exist. */

@@ -31,7 +31,7 @@ test('creates no database when the keystore refuses on first run', async () => {
 
 test('deletes orphaned blobs at launch', async () => {
   const context = await createTestContext();
-  await context.blobStore.writeBlob('orphan', 'AAAA');
+  await context.blobStore.appendChunk('orphan', 'AAAA');
   context.connection.close();
   await openStorage(context);
   expect(listStoredBlobs(context)).toEqual([]);

@@ -1,11 +1,11 @@
 import { act, renderHook } from '@testing-library/react-native';
-import { fromUint8Array } from 'js-base64';
 import { MAX_ATTACHMENT_BYTES, TABLE_NAMES } from '../../src/domain/records';
 import { useTasks } from '../../src/hooks/useDatabaseQuery';
 import type {
   DatabaseConnection,
   DatabaseManager,
 } from '../../src/platform/DatabaseManager';
+import { exportAttachment } from '../../src/services/attachments/attachments';
 import { readSettings } from '../../src/services/settings';
 import {
   buildAttachment,
@@ -17,7 +17,9 @@ import {
   buildTask,
   insertRecords,
 } from '../builders';
+import { createFakeDeviceServices } from '../fakes/deviceServices';
 import { buildFileBytes } from '../sampleFiles';
+import { insertAttachment } from '../storageHelpers';
 
 export const ENCRYPTION_KEY = new Uint8Array(64).fill(7);
 const WRONG_KEY = new Uint8Array(64).fill(8);
@@ -215,30 +217,49 @@ export function defineStorageContract(createManager: () => DatabaseManager) {
   });
 
   describe('blobs', () => {
-    test('round-trips a 15 MB file', async () => {
-      const bytes = buildFileBytes('pdf', MAX_ATTACHMENT_BYTES);
-      await connection.blobStore.writeBlob('large', fromUint8Array(bytes));
+    test('returns the chunks in order after reopening, then null', async () => {
+      await connection.blobStore.appendChunk('blob', 'AQID');
+      await connection.blobStore.appendChunk('blob', 'BA==');
       await reopenDatabase();
-      expect(
-        Buffer.compare(await connection.blobStore.readBlob('large'), bytes),
-      ).toBe(0);
+      const chunks = await Promise.all(
+        [0, 1, 2].map(chunkIndex =>
+          connection.blobStore.readChunk('blob', chunkIndex),
+        ),
+      );
+      expect(chunks).toEqual([Uint8Array.of(1, 2, 3), Uint8Array.of(4), null]);
+    });
+
+    test('round-trips a 15 MB attachment', async () => {
+      const bytes = buildFileBytes('pdf', MAX_ATTACHMENT_BYTES);
+      const device = createFakeDeviceServices();
+      const attachment = await insertAttachment(
+        { ...device, ...connection },
+        { taskId },
+        bytes,
+      );
+      await reopenDatabase();
+      const { path } = await exportAttachment(
+        { ...device, ...connection },
+        attachment,
+      );
+      expect(Buffer.compare(device.fileSystem.readBytes(path), bytes)).toBe(0);
     });
 
     test('rejects invalid base64', async () => {
       await expect(
-        connection.blobStore.writeBlob('invalid', '!!!!'),
+        connection.blobStore.appendChunk('invalid', '!!!!'),
       ).rejects.toThrow(/base64/);
     });
 
     test('rejects reading an unknown blobId', async () => {
-      await expect(connection.blobStore.readBlob('unknown')).rejects.toThrow(
-        'does not exist',
-      );
+      await expect(
+        connection.blobStore.readChunk('unknown', 0),
+      ).rejects.toThrow('does not exist');
     });
 
     test('deletes only the given blobs', async () => {
-      await connection.blobStore.writeBlob('first', 'AAAA');
-      await connection.blobStore.writeBlob('second', 'AAAA');
+      await connection.blobStore.appendChunk('first', 'AAAA');
+      await connection.blobStore.appendChunk('second', 'AAAA');
       await connection.blobStore.deleteBlobs(['first', 'unknown']);
       expect(await connection.blobStore.listBlobIds()).toEqual(['second']);
     });
@@ -246,7 +267,7 @@ export function defineStorageContract(createManager: () => DatabaseManager) {
     test('rejects a write after close', async () => {
       connection.close();
       await expect(
-        connection.blobStore.writeBlob('late', 'AAAA'),
+        connection.blobStore.appendChunk('late', 'AAAA'),
       ).rejects.toThrow('closed');
     });
   });
@@ -267,7 +288,7 @@ export function defineStorageContract(createManager: () => DatabaseManager) {
     });
 
     test('starts empty under a new key after deleteDatabase', async () => {
-      await connection.blobStore.writeBlob('first', 'AAAA');
+      await connection.blobStore.appendChunk('first', 'AAAA');
       connection.close();
       await manager.deleteDatabase();
       connection = await manager.openDatabase(WRONG_KEY);

@@ -20,14 +20,14 @@ type Tables = { [Table in TableName]: Map<string, RecordsByTable[Table]> };
 export interface FakeDatabaseFiles {
   encryptionKey: Uint8Array;
   tables: Tables;
-  blobs: Map<string, Uint8Array>;
+  blobs: Map<string, Uint8Array[]>;
 }
 
 export interface FakeDatabaseManager extends DatabaseManager {
   files: FakeDatabaseFiles | null;
   /** While set, every commit and blob write fails with it. */
   writeError: Error | null;
-  /** The blobId of every readBlob call. */
+  /** The blobId of every readChunk call. */
   readBlobIds: string[];
   /** Called after each change to files. */
   onChange(): void;
@@ -95,23 +95,24 @@ function createBlobStore(
   getFiles: () => FakeDatabaseFiles,
 ): BlobStore {
   return {
-    async writeBlob(blobId, base64) {
+    async appendChunk(blobId, base64) {
       if (manager.writeError) {
         throw manager.writeError;
       }
       if (base64.length % 4 !== 0 || !/^[A-Za-z0-9+/]*={0,2}$/.test(base64)) {
         throw new Error(`base64 of blobId ${blobId} is invalid`);
       }
-      getFiles().blobs.set(blobId, toUint8Array(base64));
+      const { blobs } = getFiles();
+      blobs.set(blobId, [...(blobs.get(blobId) ?? []), toUint8Array(base64)]);
       manager.onChange();
     },
-    async readBlob(blobId) {
-      const bytes = getFiles().blobs.get(blobId);
-      if (!bytes) {
+    async readChunk(blobId, chunkIndex) {
+      const chunks = getFiles().blobs.get(blobId);
+      if (!chunks) {
         throw new Error(`blobId ${blobId} does not exist`);
       }
       manager.readBlobIds.push(blobId);
-      return bytes.slice();
+      return chunks[chunkIndex]?.slice() ?? null;
     },
     listBlobIds: async () => [...getFiles().blobs.keys()],
     async deleteBlobs(blobIds) {

@@ -7,7 +7,12 @@ export const FAKE_VIEWS: PlatformViews = {
     <View style={style}>{children}</View>
   ),
   DateTimePicker: ({ value, onChange }) => (
-    <TextInput testID="date-picker" value={value} onChangeText={onChange} />
+    <TextInput
+      testID="date-picker"
+      accessibilityLabel="Calendar"
+      value={value}
+      onChangeText={onChange}
+    />
   ),
   PdfView: props => <View testID="pdf-view" {...props} />,
   SheetTextInput: TextInput,

@@ -12,7 +12,7 @@ import {
   TIMING_CONFIG,
 } from '../../theme';
 import { Text } from '../ui/Text';
-import { Touchable } from '../ui/Touchable';
+import { PressTarget } from '../ui/PressTarget';
 
 interface FieldProps extends PropsWithChildren {
   label: string;
@@ -80,9 +80,9 @@ export function FieldButton(
 ): ReactElement {
   const styles = useStyles();
   return (
-    <Touchable {...props} style={styles.button}>
+    <PressTarget {...props} style={styles.button}>
       {props.children}
-    </Touchable>
+    </PressTarget>
   );
 }
 

@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { MAX_HEADER_FONT_SCALE, SIZES, SPACING } from '../../theme';
 import { IconButton } from '../ui/IconButton';
 import { Text } from '../ui/Text';
-import { Touchable } from '../ui/Touchable';
+import { PressTarget } from '../ui/PressTarget';
 import { Gradient } from './Gradient';
 
 export interface ScreenHeaderProps {
@@ -55,11 +55,11 @@ export function ScreenHeader({
           ) : null}
         </View>
         {action ? (
-          <Touchable {...action} style={styles.action}>
+          <PressTarget {...action} style={styles.action}>
             <Text {...TEXT_PROPS} variant="rowTitle">
               {action.label}
             </Text>
-          </Touchable>
+          </PressTarget>
         ) : (
           <View style={styles.action} />
         )}

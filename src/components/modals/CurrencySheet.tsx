@@ -9,7 +9,7 @@ import { SearchField } from '../forms/SearchField';
 import { EmptyState } from '../ui/EmptyState';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
-import { Touchable } from '../ui/Touchable';
+import { PressTarget } from '../ui/PressTarget';
 import type { CloseOverlay } from './overlayContexts';
 import { Sheet, SheetHeader } from './Sheet';
 
@@ -32,7 +32,7 @@ export function CurrencySheet({
   function renderCurrency({ item }: { item: Currency }): ReactElement {
     const isSelected = item.code === selectedCode;
     return (
-      <Touchable
+      <PressTarget
         role="radio"
         aria-checked={isSelected}
         label={`${item.code}, ${item.name}`}
@@ -52,7 +52,7 @@ export function CurrencySheet({
         {isSelected && (
           <Icon name="checkmark-circle" color="primary" size={24} />
         )}
-      </Touchable>
+      </PressTarget>
     );
   }
 

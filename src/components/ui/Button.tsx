@@ -3,7 +3,7 @@ import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import { RADII, SIZES, SPACING, useTheme, type ColorName } from '../../theme';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
-import { Touchable } from './Touchable';
+import { PressTarget } from './PressTarget';
 
 const VARIANT_COLORS = {
   primary: { background: 'primary', foreground: 'onPrimary' },
@@ -40,7 +40,7 @@ export function Button({
   const { colors } = useTheme();
   const { background, foreground } = VARIANT_COLORS[variant];
   return (
-    <Touchable
+    <PressTarget
       {...props}
       label={label}
       style={[
@@ -58,7 +58,7 @@ export function Button({
       >
         {label}
       </Text>
-    </Touchable>
+    </PressTarget>
   );
 }
 

@@ -9,7 +9,7 @@ import {
 } from '../../theme';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
-import { Touchable } from './Touchable';
+import { PressTarget } from './PressTarget';
 
 interface ChipProps {
   label: string;
@@ -33,7 +33,7 @@ export function Chip({
   const styles = useStyles();
   const detailColor = isSelected ? 'onPrimary' : accentColor;
   return (
-    <Touchable
+    <PressTarget
       label={count === undefined ? label : `${label}, ${count}`}
       role={isSelected === undefined ? 'button' : 'radio'}
       aria-checked={isSelected}
@@ -55,7 +55,7 @@ export function Chip({
           </Text>
         )}
       </View>
-    </Touchable>
+    </PressTarget>
   );
 }
 

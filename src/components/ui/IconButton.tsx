@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { RADII, SIZES, useTheme, type ColorName } from '../../theme';
 import { Icon, type IconName } from './Icon';
-import { Touchable } from './Touchable';
+import { PressTarget } from './PressTarget';
 
 interface IconButtonProps {
   icon: IconName;
@@ -23,7 +23,7 @@ export function IconButton({
 }: IconButtonProps): ReactElement {
   const { colors } = useTheme();
   return (
-    <Touchable
+    <PressTarget
       {...props}
       style={[
         styles.button,
@@ -31,7 +31,7 @@ export function IconButton({
       ]}
     >
       <Icon name={icon} size={iconSize} color={color} />
-    </Touchable>
+    </PressTarget>
   );
 }
 

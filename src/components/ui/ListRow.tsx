@@ -13,7 +13,7 @@ import { Divider } from './Divider';
 import { Icon, type IconName } from './Icon';
 import { IconCircle } from './IconCircle';
 import { Text } from './Text';
-import { Touchable } from './Touchable';
+import { PressTarget } from './PressTarget';
 
 const ICON_SIZE = 44;
 
@@ -48,7 +48,7 @@ export function ListRow({
   // Large text takes the icon's width.
   const isSingleColumn = useIsSingleColumn();
   return (
-    <Touchable
+    <PressTarget
       {...props}
       label={joinLabels([title, value, subtitle, accessoryLabel], ', ')}
       aria-checked={isChecked}
@@ -77,7 +77,7 @@ export function ListRow({
         </Text>
       )}
       {accessory ?? <Icon name="chevron-forward" />}
-    </Touchable>
+    </PressTarget>
   );
 }
 

@@ -12,7 +12,7 @@ import type { IconName } from './Icon';
 import { IconCircle } from './IconCircle';
 import { SplitRow, useLeadingCellStyle } from './SplitRow';
 import { Text } from './Text';
-import { Touchable } from './Touchable';
+import { PressTarget } from './PressTarget';
 
 interface RowCardProps extends PropsWithChildren {
   /** The whole row as one sentence. */
@@ -33,10 +33,10 @@ export function RowCard({
   const styles = useStyles();
   const isSingleColumn = useIsSingleColumn();
   return (
-    <Touchable label={label} onPress={onPress} style={styles.card}>
+    <PressTarget label={label} onPress={onPress} style={styles.card}>
       {!isSingleColumn && <IconCircle icon={icon} tone={tone} />}
       <View style={styles.lines}>{children}</View>
-    </Touchable>
+    </PressTarget>
   );
 }
 

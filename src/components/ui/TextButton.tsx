@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { SIZES, type ColorName } from '../../theme';
 import { Text } from './Text';
-import { Touchable } from './Touchable';
+import { PressTarget } from './PressTarget';
 
 interface TextButtonProps {
   label: string;
@@ -16,11 +16,11 @@ export function TextButton({
   color = 'primary',
 }: TextButtonProps): ReactElement {
   return (
-    <Touchable label={label} onPress={onPress} style={styles.button}>
+    <PressTarget label={label} onPress={onPress} style={styles.button}>
       <Text variant="label" color={color}>
         {label}
       </Text>
-    </Touchable>
+    </PressTarget>
   );
 }
 

@@ -4,7 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { ScreenProps } from '../../app/navigation/routes';
 import { ScreenContainer } from '../../components/layout/ScreenContainer';
 import { Icon } from '../../components/ui/Icon';
-import { Touchable } from '../../components/ui/Touchable';
+import { PressTarget } from '../../components/ui/PressTarget';
 import { useDatabaseQuery } from '../../hooks/useDatabaseQuery';
 import {
   createThemedStyles,
@@ -33,13 +33,13 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactElement {
             { bottom: insets.bottom + SPACING.lg },
           ]}
         >
-          <Touchable
+          <PressTarget
             label="Add task"
             onPress={() => navigation.navigate('TaskEdit')}
             style={styles.addButton}
           >
             <Icon name="add" color="onPrimary" size={30} />
-          </Touchable>
+          </PressTarget>
         </View>
       )}
     </ScreenContainer>

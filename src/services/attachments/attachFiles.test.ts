@@ -85,7 +85,7 @@ test('accepts a file of exactly MAX_ATTACHMENT_BYTES', async () => {
 test.each([MAX_ATTACHMENT_BYTES + 1, null, 100])(
   'rejects one byte more without reading it when the reported size is %s',
   async sizeBytes => {
-    const readSpy = jest.spyOn(context.fileSystem, 'readBase64');
+    const readSpy = jest.spyOn(context.fileSystem, 'readBase64Range');
     expect(
       await attachDocuments([
         {
@@ -127,9 +127,9 @@ test('deletes the blob when its record cannot be written', async () => {
 });
 
 test('keeps a blob whose record is pending while a cleanup is requested', async () => {
-  const { writeBlob } = context.blobStore;
-  context.blobStore.writeBlob = async (blobId, base64) => {
-    await writeBlob(blobId, base64);
+  const { appendChunk } = context.blobStore;
+  context.blobStore.appendChunk = async (blobId, base64) => {
+    await appendChunk(blobId, base64);
     deleteOrphanedBlobs(context);
     await new Promise(resolve => setTimeout(resolve));
   };

@@ -5,7 +5,7 @@ import {
   type AttachmentMimeType,
 } from '../../domain/records';
 import { getZonedTime } from '../../domain/timeZones';
-import { runBlobOperation } from '../blobs';
+import { createBlobFromFile, runBlobOperation } from '../blobs';
 import { createId } from '../ids';
 import { reportCheckpoint, type OperationControl } from '../operations';
 import { openPickedFile, type PickedFile } from '../pickedFiles';
@@ -76,11 +76,10 @@ async function storeAttachment(
   file: PickedFile,
   { path, mimeType, sizeBytes }: ValidFile,
 ): Promise<void> {
-  const { blobStore, database, fileSystem } = context;
+  const { database } = context;
   const id = createId();
-  const blobId = createId();
   const jpegBase64 = await createThumbnail(context, path, mimeType);
-  await blobStore.writeBlob(blobId, await fileSystem.readBase64(path));
+  const blobId = await createBlobFromFile(context, path, sizeBytes);
   requireRecord(database, 'tasks', taskId);
   runMoveTransaction(database, writer => {
     writer.upsertRecord('attachments', {

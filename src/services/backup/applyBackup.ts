@@ -1,7 +1,6 @@
 import type { Attachment, Thumbnail } from '../../domain/records';
 import { createThumbnail } from '../attachments/thumbnails';
-import { runBlobOperation } from '../blobs';
-import { createId } from '../ids';
+import { createBlobFromFile, runBlobOperation } from '../blobs';
 import { deleteMoveRecords } from '../moves';
 import { reportCheckpoint, type OperationControl } from '../operations';
 import type { ServiceContext } from '../ServiceContext';
@@ -18,14 +17,17 @@ export function applyBackup(
   backup: Backup,
   control: OperationControl,
 ): Promise<void> {
-  const { blobStore, database, fileSystem } = context;
+  const { database, fileSystem } = context;
   return runBlobOperation(context, async () => {
     const attachments: Attachment[] = [];
     const thumbnails: Thumbnail[] = [];
     for (const { dataPath, ...attachment } of backup.attachments) {
       reportCheckpoint(control, attachments.length / backup.attachments.length);
-      const blobId = createId();
-      await blobStore.writeBlob(blobId, await fileSystem.readBase64(dataPath));
+      const blobId = await createBlobFromFile(
+        context,
+        dataPath,
+        attachment.sizeBytes,
+      );
       attachments.push({ ...attachment, blobId });
       const jpegBase64 = await createThumbnail(
         context,

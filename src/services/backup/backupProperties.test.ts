@@ -26,6 +26,7 @@ import {
   TASK_CATEGORIES,
   TASK_STATUSES,
 } from '../../domain/records';
+import { BLOB_CHUNK_BYTES } from '../blobs';
 import { BackupError } from './BackupError';
 import { backupSchema } from './backupFormat';
 
@@ -79,7 +80,7 @@ const taskArbitrary = fc.record({
       filename: text,
       sizeBytes: fc.oneof(
         fc.integer({ min: 10, max: 50000 }),
-        fc.integer({ min: 786430, max: 786435 }),
+        fc.integer({ min: BLOB_CHUNK_BYTES - 2, max: BLOB_CHUNK_BYTES + 3 }),
       ),
     }),
     { maxLength: 2 },

@@ -79,7 +79,7 @@ describe('a re-saved backup', () => {
         key === 'data' ? value.replace(/.{76}/g, '$&\r\n') : value,
       ),
     ],
-    ['unpadded base64', json.replace(/=+"/g, '"')],
+    ['unpadded base64', json.replace(/[=]+"/g, '"')],
     [
       'instants with an offset',
       json.replace(/T10:00:00\.000Z/g, 'T11:00:00+01:00'),

@@ -87,7 +87,7 @@ test('leaves only the archive on disk', async () => {
 test.each([
   ['pdfGenerator', 'generatePdf'],
   ['fileSystem', 'moveFile'],
-  ['blobStore', 'readBlob'],
+  ['blobStore', 'readChunk'],
   ['zipArchiver', 'zipDirectory'],
 ])('leaves no file when %s.%s fails', async (service, method) => {
   jest.spyOn(context[service], method).mockRejectedValue(new Error('ENOSPC'));

@@ -39,7 +39,7 @@ export function renderOutstandingRows(
     qualifiers.map(
       ([label, amountMinor]) =>
         amountMinor > 0 &&
-        renderAmountRow('', label, formatAmount(amountMinor, format)),
+        buildHtml`<tr><th colspan="2">${label}</th><td class="amount">${formatAmount(amountMinor, format)}</td></tr>`,
     ),
   ];
 }

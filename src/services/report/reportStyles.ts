@@ -26,6 +26,7 @@ tr, .unbroken { break-inside: avoid; }
 th, td { padding: 2pt 0; text-align: left; vertical-align: top; font-weight: normal; }
 th { width: 112pt; padding-right: 8pt; color: ${textSecondary}; white-space: nowrap; }
 thead th { width: auto; padding-right: 0; font-size: 8.5pt; border-bottom: 1pt solid ${text}; }
+.ruled { margin-top: 8pt; }
 .ruled td { padding-top: 4pt; padding-bottom: 4pt; border-bottom: 0.5pt solid ${border}; }
 .ruled .index { width: 22pt; white-space: nowrap; color: ${textSecondary}; }
 .amount { padding-left: 12pt; text-align: right; white-space: nowrap; font-variant-numeric: tabular-nums; }

@@ -1,6 +1,22 @@
 import Realm from 'realm';
 import type { BlobStore } from '../../BlobStore';
-import { BLOB_SCHEMA } from './schema';
+import { BLOB_CHUNK_SCHEMA } from './schema';
+
+interface BlobChunk {
+  blobId: string;
+  chunkIndex: number;
+  data: ArrayBuffer;
+}
+
+function listChunks(
+  realm: Realm,
+  blobId: string,
+): Realm.Results<Realm.Object<BlobChunk> & BlobChunk> {
+  return realm
+    .objects<BlobChunk>(BLOB_CHUNK_SCHEMA.name)
+    .filtered('blobId == $0', blobId)
+    .sorted('chunkIndex');
+}
 
 function isMostlyEmpty(totalBytes: number, usedBytes: number): boolean {
   return usedBytes < totalBytes / 2;
@@ -24,40 +40,45 @@ export function createRealmBlobStore(
   }
 
   return {
-    async writeBlob(blobId, base64) {
-      // Realm decodes a base64 string natively when it is assigned to a data property.
-      runWithRealm(realm =>
+    async appendChunk(blobId, base64) {
+      runWithRealm(realm => {
+        const chunkIndex = listChunks(realm, blobId).length;
+        // Realm decodes a base64 string natively when it is assigned to a data property.
         realm.write(() =>
-          realm.create(BLOB_SCHEMA.name, { id: blobId, data: base64 }),
-        ),
-      );
+          realm.create(BLOB_CHUNK_SCHEMA.name, {
+            blobId,
+            chunkIndex,
+            data: base64,
+          }),
+        );
+      });
     },
 
-    async readBlob(blobId) {
+    async readChunk(blobId, chunkIndex) {
       return runWithRealm(realm => {
-        const blob = realm.objectForPrimaryKey<{
-          id: string;
-          data: ArrayBuffer;
-        }>(BLOB_SCHEMA.name, blobId);
-        if (!blob) {
+        const chunks = listChunks(realm, blobId);
+        if (chunks.length === 0) {
           throw new Error(`blobId ${blobId} does not exist`);
         }
-        return new Uint8Array(blob.data);
+        const chunk = chunks[chunkIndex];
+        return chunk ? new Uint8Array(chunk.data) : null;
       });
     },
 
     async listBlobIds() {
-      return runWithRealm(realm =>
-        realm.objects<{ id: string }>(BLOB_SCHEMA.name).map(blob => blob.id),
-      );
+      return runWithRealm(realm => [
+        ...new Set(
+          realm
+            .objects<BlobChunk>(BLOB_CHUNK_SCHEMA.name)
+            .map(chunk => chunk.blobId),
+        ),
+      ]);
     },
 
     async deleteBlobs(blobIds) {
       runWithRealm(realm =>
         realm.write(() =>
-          realm.delete(
-            realm.objects(BLOB_SCHEMA.name).filtered('id IN $0', blobIds),
-          ),
+          blobIds.forEach(blobId => realm.delete(listChunks(realm, blobId))),
         ),
       );
       // Deleting does not shrink the file; Realm compacts it while opening.

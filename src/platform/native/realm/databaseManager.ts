@@ -6,7 +6,7 @@ import {
   getRealmDatabase,
   RealmDatabaseProvider,
 } from './RealmDatabaseProvider';
-import { BLOB_SCHEMA, SCHEMA_VERSION, TABLE_SCHEMAS } from './schema';
+import { BLOB_CHUNK_SCHEMA, SCHEMA_VERSION, TABLE_SCHEMAS } from './schema';
 
 /** getDirectory resolves an existing directory that OS backups exclude. */
 export function createRealmDatabaseManager(
@@ -40,7 +40,7 @@ export function createRealmDatabaseManager(
       return {
         database: getRealmDatabase(realm),
         blobStore: createRealmBlobStore(
-          { ...configuration, path: blobsPath, schema: [BLOB_SCHEMA] },
+          { ...configuration, path: blobsPath, schema: [BLOB_CHUNK_SCHEMA] },
           () => realm.isClosed,
         ),
         DatabaseProvider: ({ children }) =>

@@ -134,8 +134,7 @@ export const TABLE_SCHEMAS: TableSchemas = {
   },
 };
 
-export const BLOB_SCHEMA: Realm.ObjectSchema = {
-  name: 'Blob',
-  primaryKey: 'id',
-  properties: { id: 'string', data: 'data' },
+export const BLOB_CHUNK_SCHEMA: Realm.ObjectSchema = {
+  name: 'BlobChunk',
+  properties: { blobId: INDEXED_STRING, chunkIndex: 'int', data: 'data' },
 };

@@ -37,6 +37,11 @@ export function AttachmentToolbar({
   const previousId = siblings[index - 1]?.id;
   const nextId = siblings[index + 1]?.id;
 
+  const openRenameSheet = (): Promise<unknown> =>
+    presentOverlay(onClose => (
+      <RenameSheet attachment={attachment} onClose={onClose} />
+    ));
+
   async function handleDelete(): Promise<void> {
     const isConfirmed = await confirmDeletion(
       'Delete this attachment?',
@@ -55,14 +60,7 @@ export function AttachmentToolbar({
 
   return (
     <SplitRow style={styles.toolbar}>
-      <TextButton
-        label="Rename"
-        onPress={() =>
-          presentOverlay(onClose => (
-            <RenameSheet attachment={attachment} onClose={onClose} />
-          ))
-        }
-      />
+      <TextButton label="Rename" onPress={openRenameSheet} />
       {siblings.length > 1 && (
         <View style={styles.pager}>
           <IconButton

@@ -7,7 +7,7 @@ import { Icon, type IconName } from '../../../components/ui/Icon';
 import { IconCircle } from '../../../components/ui/IconCircle';
 import { ProgressBar } from '../../../components/ui/ProgressBar';
 import { Text } from '../../../components/ui/Text';
-import { Touchable } from '../../../components/ui/Touchable';
+import { PressTarget } from '../../../components/ui/PressTarget';
 import { formatAmount, formatDecimal } from '../../../domain/amountFormat';
 import { filterTasks } from '../../../domain/checklist';
 import { formatWeekdayDate } from '../../../domain/dates';
@@ -56,7 +56,7 @@ function Tile({
 }: TileProps): ReactElement {
   const styles = useStyles();
   return (
-    <Touchable
+    <PressTarget
       label={`${joinLabels([label, prefix, value], ' ')}, ${caption}`}
       onPress={onPress}
       style={[styles.tile, isFullWidth ? styles.fullTile : styles.halfTile]}
@@ -77,11 +77,11 @@ function Tile({
       <Text variant="caption" color="textSecondary">
         {caption}
       </Text>
-    </Touchable>
+    </PressTarget>
   );
 }
 
-export const SummaryTiles = memo(function SummaryTiles(): ReactElement {
+export const SummaryTiles = memo((): ReactElement => {
   const styles = useStyles();
   const navigation = useNavigation();
   const { departureDate } = useMove();

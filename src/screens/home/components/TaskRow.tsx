@@ -41,11 +41,7 @@ function DeadlineBadge({ text, urgency }: DeadlineLabel): ReactElement {
 }
 
 /** Subscribes to its own refund, so a payment re-renders only this row. */
-export const TaskRow = memo(function TaskRow({
-  task,
-}: {
-  task: Task;
-}): ReactElement {
+export const TaskRow = memo(({ task }: { task: Task }): ReactElement => {
   const styles = useStyles();
   const navigation = useNavigation();
   const today = useToday();

@@ -6,7 +6,7 @@ import { Card } from '../../../components/ui/Card';
 import { Divider } from '../../../components/ui/Divider';
 import { Text } from '../../../components/ui/Text';
 import { TextButton } from '../../../components/ui/TextButton';
-import { Touchable } from '../../../components/ui/Touchable';
+import { PressTarget } from '../../../components/ui/PressTarget';
 import { formatShortDate } from '../../../domain/dates';
 import type { ActivityEntry } from '../../../domain/records';
 import { sortByDate } from '../../../domain/sorting';
@@ -17,68 +17,66 @@ import { EntrySheet } from './EntrySheet';
 
 const COLLAPSED_ENTRY_COUNT = 5;
 
-export const ActivityCard = memo(function ActivityCard({
-  taskId,
-}: {
-  taskId: string;
-}): ReactElement {
-  const { presentOverlay } = useOverlays();
-  const today = useToday();
-  const [isExpanded, setIsExpanded] = useState(false);
-  const entries = sortByDate(useTaskRecords('entries', taskId)).reverse();
-  const visibleEntries = isExpanded
-    ? entries
-    : entries.slice(0, COLLAPSED_ENTRY_COUNT);
+export const ActivityCard = memo(
+  ({ taskId }: { taskId: string }): ReactElement => {
+    const { presentOverlay } = useOverlays();
+    const today = useToday();
+    const [isExpanded, setIsExpanded] = useState(false);
+    const entries = sortByDate(useTaskRecords('entries', taskId)).reverse();
+    const visibleEntries = isExpanded
+      ? entries
+      : entries.slice(0, COLLAPSED_ENTRY_COUNT);
 
-  const openEntrySheet = (entry?: ActivityEntry): Promise<unknown> =>
-    presentOverlay(onClose => (
-      <EntrySheet taskId={taskId} entry={entry} onClose={onClose} />
-    ));
+    const openEntrySheet = (entry?: ActivityEntry): Promise<unknown> =>
+      presentOverlay(onClose => (
+        <EntrySheet taskId={taskId} entry={entry} onClose={onClose} />
+      ));
 
-  function renderEntry(entry: ActivityEntry, index: number): ReactElement {
-    const dateText = formatShortDate(entry.date, today);
-    return (
-      <View key={entry.id} style={styles.entry}>
-        {index > 0 && <Divider />}
-        <Touchable
-          label={`${dateText}: ${entry.text}`}
-          onPress={() => openEntrySheet(entry)}
-          style={styles.entryButton}
-        >
-          <Text variant="captionStrong" color="textSecondary">
-            {dateText}
-          </Text>
-          <Text variant="small">{entry.text}</Text>
-        </Touchable>
-      </View>
-    );
-  }
-
-  return (
-    <Card
-      title="Activity"
-      accessory={
-        <View style={styles.addButton}>
-          <TextButton label="Add entry" onPress={() => openEntrySheet()} />
+    function renderEntry(entry: ActivityEntry, index: number): ReactElement {
+      const dateText = formatShortDate(entry.date, today);
+      return (
+        <View key={entry.id} style={styles.entry}>
+          {index > 0 && <Divider />}
+          <PressTarget
+            label={`${dateText}: ${entry.text}`}
+            onPress={() => openEntrySheet(entry)}
+            style={styles.entryButton}
+          >
+            <Text variant="captionStrong" color="textSecondary">
+              {dateText}
+            </Text>
+            <Text variant="small">{entry.text}</Text>
+          </PressTarget>
         </View>
-      }
-    >
-      {entries.length === 0 && (
-        <Text variant="small" color="textSecondary">
-          Note calls, emails and promises, so you have the dates later.
-        </Text>
-      )}
-      {visibleEntries.map(renderEntry)}
-      {visibleEntries.length < entries.length && (
-        <Button
-          label={`Show all ${entries.length} entries`}
-          variant="neutral"
-          onPress={() => setIsExpanded(true)}
-        />
-      )}
-    </Card>
-  );
-});
+      );
+    }
+
+    return (
+      <Card
+        title="Activity"
+        accessory={
+          <View style={styles.addButton}>
+            <TextButton label="Add entry" onPress={() => openEntrySheet()} />
+          </View>
+        }
+      >
+        {entries.length === 0 && (
+          <Text variant="small" color="textSecondary">
+            Note calls, emails and promises, so you have the dates later.
+          </Text>
+        )}
+        {visibleEntries.map(renderEntry)}
+        {visibleEntries.length < entries.length && (
+          <Button
+            label={`Show all ${entries.length} entries`}
+            variant="neutral"
+            onPress={() => setIsExpanded(true)}
+          />
+        )}
+      </Card>
+    );
+  },
+);
 
 const styles = StyleSheet.create({
   addButton: { marginVertical: -SPACING.md },

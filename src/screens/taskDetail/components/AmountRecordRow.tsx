@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { IconCircle } from '../../../components/ui/IconCircle';
 import { SplitRow, useLeadingCellStyle } from '../../../components/ui/SplitRow';
 import { Text } from '../../../components/ui/Text';
-import { Touchable } from '../../../components/ui/Touchable';
+import { PressTarget } from '../../../components/ui/PressTarget';
 import { formatAmount } from '../../../domain/amountFormat';
 import { formatShortDate } from '../../../domain/dates';
 import { DEDUCTION_STATUS_LABELS, joinLabels } from '../../../domain/labels';
@@ -34,7 +34,7 @@ export function AmountRecordRow({
   const description = isDeduction ? record.reason : record.note;
   const statusText = isDeduction && DEDUCTION_STATUS_LABELS[record.status];
   return (
-    <Touchable
+    <PressTarget
       label={joinLabels(
         [
           `${isDeduction ? 'Deduction' : 'Payment'} of ${amountText}`,
@@ -68,7 +68,7 @@ export function AmountRecordRow({
           {amountText}
         </Text>
       </SplitRow>
-    </Touchable>
+    </PressTarget>
   );
 }
 

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Icon } from '../../../components/ui/Icon';
 import { Text } from '../../../components/ui/Text';
-import { Touchable } from '../../../components/ui/Touchable';
+import { PressTarget } from '../../../components/ui/PressTarget';
 import { isTaskOverdue } from '../../../domain/checklist';
 import { formatShortDate } from '../../../domain/dates';
 import { joinLabels } from '../../../domain/labels';
@@ -25,7 +25,7 @@ export function DeadlineButton({
     ? `${isOverdue ? 'Overdue since' : 'Due'} ${formatShortDate(task.deadline, today)}`
     : 'No deadline';
   return (
-    <Touchable
+    <PressTarget
       label={joinLabels(
         [text, isReminderScheduled && 'reminder set', 'change deadline'],
         ', ',
@@ -47,7 +47,7 @@ export function DeadlineButton({
       >
         {text}
       </Text>
-    </Touchable>
+    </PressTarget>
   );
 }
 

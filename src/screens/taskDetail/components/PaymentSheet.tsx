@@ -41,13 +41,11 @@ export function PaymentSheet({
   const today = useToday();
   const form = useForm({
     resolver: zodResolver(
-      paymentSchema
-        .pick({ date: true, note: true })
-        .extend({
-          amountMinor: createAmountTextSchema(format).pipe(
-            paymentSchema.shape.amountMinor,
-          ),
-        }),
+      paymentSchema.pick({ date: true, note: true }).extend({
+        amountMinor: createAmountTextSchema(format).pipe(
+          paymentSchema.shape.amountMinor,
+        ),
+      }),
     ),
     defaultValues: payment
       ? { ...payment, amountMinor: formatDecimal(payment.amountMinor, format) }

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { Icon } from '../../../components/ui/Icon';
 import { SplitRow } from '../../../components/ui/SplitRow';
 import { Text } from '../../../components/ui/Text';
-import { Touchable } from '../../../components/ui/Touchable';
+import { PressTarget } from '../../../components/ui/PressTarget';
 import { formatShortDate } from '../../../domain/dates';
 import { joinLabels, STATUS_LABELS } from '../../../domain/labels';
 import type { StepEvent } from '../../../domain/records';
@@ -42,7 +42,7 @@ export function StepRow({
 
   if (state === 'next') {
     return (
-      <Touchable
+      <PressTarget
         label={`Mark done: ${name}`}
         onPress={onRecord}
         style={styles.row}
@@ -55,13 +55,13 @@ export function StepRow({
             </Text>
           </View>
         </SplitRow>
-      </Touchable>
+      </PressTarget>
     );
   }
   if (event) {
     const dateText = formatShortDate(event.date, today);
     return (
-      <Touchable
+      <PressTarget
         label={joinLabels([name, currentLabel, dateText, 'change date'], ', ')}
         onPress={() => onEditDate(event)}
         style={styles.row}
@@ -75,7 +75,7 @@ export function StepRow({
             <Icon name="pencil" size={14} />
           </View>
         </SplitRow>
-      </Touchable>
+      </PressTarget>
     );
   }
   return (

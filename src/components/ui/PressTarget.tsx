@@ -18,7 +18,10 @@ const DISABLED_OPACITY = 0.5;
 
 const AnimatedPressable = Animated.createAnimatedComponent(Pressable);
 
-interface TouchableProps extends Pick<PressableProps, 'role' | 'aria-checked'> {
+interface PressTargetProps extends Pick<
+  PressableProps,
+  'role' | 'aria-checked'
+> {
   label: string;
   /** Further presses are ignored until a returned promise settles. */
   onPress(): unknown;
@@ -28,14 +31,14 @@ interface TouchableProps extends Pick<PressableProps, 'role' | 'aria-checked'> {
 }
 
 /** The base of every control: label, role, press feedback and double-tap protection. */
-export function Touchable({
+export function PressTarget({
   label,
   role = 'button',
   onPress,
   isDisabled = false,
   style,
   ...props
-}: TouchableProps): ReactElement {
+}: PressTargetProps): ReactElement {
   const isPressed = useSharedValue(false);
   const isPendingRef = useRef(false);
   const lastPressMsRef = useRef(0);
