@@ -62,6 +62,7 @@ module.exports = {
   overrides: [
     {
       files: ['*.ts', '*.tsx', '*.mts'],
+      // React Native's config sets up the TypeScript parser for .ts and .tsx only.
       parser: '@typescript-eslint/parser',
       plugins: ['@typescript-eslint'],
       rules: { '@typescript-eslint/no-explicit-any': 'error' },

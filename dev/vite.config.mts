@@ -1,7 +1,7 @@
 import { transformAsync } from '@babel/core';
 import { fileURLToPath } from 'node:url';
 import { defineConfig, type Plugin } from 'vite';
-import { createPdfPlugin } from './server/pdfPlugin.ts';
+import { createPdfPlugin } from './server/pdfPlugin.mts';
 
 const EXTENSIONS = [
   '.web.tsx',

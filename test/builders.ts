@@ -123,6 +123,7 @@ export function buildAttachment(
     filename: 'Handover.pdf',
     mimeType: 'application/pdf',
     sizeBytes: 1024,
+    sha256: '0'.repeat(64),
     blobId: createId(),
     source: 'file',
     createdAt: TEST_INSTANT,

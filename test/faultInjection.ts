@@ -26,10 +26,10 @@ const IO_METHODS = {
   zipArchiver: ['zipDirectory'],
 };
 
-export class InjectedError extends Error {}
+class InjectedError extends Error {}
 
 /** "error" fails one call. "termination" also fails every later call, as when the process is killed. */
-export type FaultMode = 'error' | 'termination';
+type FaultMode = 'error' | 'termination';
 export const FAULT_MODES: FaultMode[] = ['error', 'termination'];
 
 /** Runs operation with a fault at I/O call number callIndex, counted from 0. */

@@ -31,14 +31,13 @@ export async function insertAttachment(
   bytes = buildFileBytes('pdf'),
 ) {
   const file = buildPickedFile(context.fileSystem, 'attachment', bytes);
-  const blobId = await createBlobFromFile(
-    context,
-    await file.openFile(),
-    bytes.length,
-  );
+  const path = await file.openFile();
+  const sha256 = await context.fileSystem.calculateSha256(path);
+  const blobId = await createBlobFromFile(context, path, bytes.length);
   await file.releaseFile();
   const attachment = buildAttachment({
     sizeBytes: bytes.length,
+    sha256,
     blobId,
     ...overrides,
   });

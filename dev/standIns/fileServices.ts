@@ -1,3 +1,4 @@
+import { bytesToHex } from '@noble/hashes/utils';
 import type { ExportFile } from '../../src/platform/FileExporter';
 import type { PlatformServices } from '../../src/platform/PlatformServices';
 import type { FakeDeviceServices } from '../../test/fakes/deviceServices';
@@ -45,6 +46,13 @@ export function createFileServices({
   return {
     fileSystem: {
       ...fileSystem,
+      async calculateSha256(path) {
+        const digest = await crypto.subtle.digest(
+          'SHA-256',
+          fileSystem.readBytes(path).slice(),
+        );
+        return bytesToHex(new Uint8Array(digest));
+      },
       getFileUri(path) {
         const uri = urisByPath.get(path) ?? URL.createObjectURL(readBlob(path));
         urisByPath.set(path, uri);

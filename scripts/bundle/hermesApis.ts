@@ -20,7 +20,7 @@ const SUPPORTED_INTL_MEMBERS = new Set([
   'getCanonicalLocales',
 ]);
 
-export interface ApiReference {
+interface ApiReference {
   api: string;
   /** Zero-based, as in source maps. */
   lineIndex: number;

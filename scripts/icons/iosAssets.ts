@@ -1,7 +1,7 @@
 import { chromium, type Browser } from '@playwright/test';
 import { writeFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { findChromiumPath } from '../findChromium';
+import { findChromiumPath } from '../findChromium.mts';
 import { PROJECT_ROOT } from '../projectRoot';
 import {
   calculateLogoTransform,

@@ -3,13 +3,13 @@ import { writeAndroidResources } from './androidResources';
 import { readLogo } from './artwork';
 import { writeIosAssets } from './iosAssets';
 
-async function main(): Promise<void> {
+async function generateIcons(): Promise<void> {
   const logo = readLogo();
   writeAndroidResources(logo);
   await writeIosAssets(logo);
 }
 
-main().catch(error => {
+generateIcons().catch(error => {
   console.error(error);
   process.exitCode = 1;
 });

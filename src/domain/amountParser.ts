@@ -2,7 +2,7 @@ import { MAX_INTEGER_DIGITS, type AmountFormat } from './amountFormat';
 import { normalizeCharacters } from './characters';
 import { findCurrency } from './currencies';
 
-export type AmountErrorCode =
+type AmountErrorCode =
   | 'not_a_number'
   | 'negative'
   | 'other_currency'
@@ -18,8 +18,7 @@ interface AmountError {
   message: string;
 }
 
-export type AmountParseResult =
-  { isValid: true; amountMinor: number } | AmountError;
+type AmountParseResult = { isValid: true; amountMinor: number } | AmountError;
 
 // \u066b is the Arabic decimal separator.
 

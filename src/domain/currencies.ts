@@ -42,7 +42,7 @@ const EXCLUDED_CODES = new Set([
 ]);
 const DEFAULT_EXPONENT = 2;
 
-export const ISO_CURRENCIES: readonly Currency[] = isoCurrencies
+const ISO_CURRENCIES: readonly Currency[] = isoCurrencies
   .filter(({ code }) => !EXCLUDED_CODES.has(code))
   .map(({ code, currency, countries, digits }) => ({
     code,

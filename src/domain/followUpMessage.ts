@@ -9,12 +9,11 @@ export interface FollowUpMessage {
   message: string;
 }
 
-const STEP_SENTENCES: Partial<Record<TaskStatus, string>> = {
-  notice_sent: 'I gave notice',
-  equipment_returned: 'I handed everything back',
-};
-
 function describeHistory({ task, steps }: TaskDetails, move: Move): string {
+  const stepSentences: Partial<Record<TaskStatus, string>> = {
+    notice_sent: 'I gave notice',
+    equipment_returned: `I returned the ${task.category === 'home' ? 'keys' : 'equipment'}`,
+  };
   const referenceText = task.reference ? ` (reference ${task.reference})` : '';
   return joinLabels(
     [
@@ -23,8 +22,8 @@ function describeHistory({ task, steps }: TaskDetails, move: Move): string {
       ...steps.map(
         ({ status, event }) =>
           event &&
-          STEP_SENTENCES[status] &&
-          `${STEP_SENTENCES[status]} on ${formatLongDate(event.date)}.`,
+          stepSentences[status] &&
+          `${stepSentences[status]} on ${formatLongDate(event.date)}.`,
       ),
     ],
     ' ',

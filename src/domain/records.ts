@@ -54,8 +54,13 @@ function createOptionalTextSchema(
 const idSchema = z.guid();
 const calendarDateSchema = z.iso.date();
 /** Normalized to UTC with milliseconds, so string order is time order. */
-const instantSchema = z.iso
-  .datetime({ offset: true })
+const instantSchema = z
+  .string()
+  // Other tools write a space before the time, or an offset without a colon.
+  .transform(text =>
+    text.replace(' ', 'T').replace(/([+-]\d\d)(\d\d)$/, '$1:$2'),
+  )
+  .pipe(z.iso.datetime({ offset: true }))
   .transform(text => new Date(text).toISOString());
 
 export const moveSchema = z.object({
@@ -130,6 +135,8 @@ export const attachmentSchema = z.object({
   filename: createTextSchema(MAX_FILENAME_LENGTH).min(1, 'Enter a file name'),
   mimeType: z.enum(ATTACHMENT_MIME_TYPES),
   sizeBytes: z.int().positive().max(MAX_ATTACHMENT_BYTES),
+  /** Hexadecimal digest of the original bytes, with which a restore detects damage. */
+  sha256: z.hash('sha256').toLowerCase(),
   /** Key of the original bytes in the BlobStore. */
   blobId: idSchema,
   source: z.enum(['camera', 'file']),

@@ -5,7 +5,7 @@ import { getZonedEpochMs } from './timeZones';
 const REMINDER_HOUR = 9;
 export const REMINDER_TIME_LABEL = '09:00';
 
-export type TaskWithReminder = Task & { deadline: CalendarDate };
+type TaskWithReminder = Task & { deadline: CalendarDate };
 
 export function hasActiveReminder(task: Task): task is TaskWithReminder {
   return task.reminderOn && task.deadline !== null && task.status !== 'closed';

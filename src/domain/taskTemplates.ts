@@ -14,7 +14,7 @@ export const TASK_TEMPLATES: readonly TaskTemplate[] = [
   },
   {
     category: 'home',
-    title: 'Get the deposit back',
+    title: 'Rental deposit',
     description: 'Track payments and deductions',
   },
   {

@@ -9,9 +9,10 @@ const formattersByTimeZone = new Map<string, Intl.DateTimeFormat>();
 function getFormatter(timeZone: string): Intl.DateTimeFormat {
   let formatter = formattersByTimeZone.get(timeZone);
   if (!formatter) {
-    formatter = new Intl.DateTimeFormat('en-GB', {
+    // The 12-hour setting of iOS can override hourCycle in locales that default to 24 hours.
+    formatter = new Intl.DateTimeFormat('en-US', {
       timeZone,
-      hour12: false,
+      hourCycle: 'h23',
       year: 'numeric',
       month: '2-digit',
       day: '2-digit',
@@ -33,8 +34,7 @@ function getWallClockMs(epochMs: number, timeZone: string): number {
     getPart('year'),
     getPart('month') - 1,
     getPart('day'),
-    // Some ICU versions format midnight as hour 24.
-    getPart('hour') % 24,
+    getPart('hour'),
     getPart('minute'),
     getPart('second'),
   );

@@ -7,6 +7,8 @@ export interface FileSystem {
   /** Creates missing parents. Rejects when path exists. */
   createDirectory(path: string): Promise<void>;
   getFileSize(path: string): Promise<number>;
+  /** Resolves lowercase hexadecimal. */
+  calculateSha256(path: string): Promise<string>;
   /** Holds the whole file in memory, so check its size first. */
   readBase64(path: string): Promise<string>;
   /** endByte is exclusive and at most the file size. Rejects on a short read. */

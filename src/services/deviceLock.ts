@@ -13,12 +13,15 @@ export function subscribeToLockTimeout(
   { appLifecycle, clock, database }: ServiceContext,
   onTimeout: () => void,
 ): () => void {
-  let backgroundStart: ClockReading | null = null;
+  const readClocks = (): ClockReading => ({
+    epochMs: clock.getEpochMs(),
+    monotonicMs: clock.getMonotonicMs(),
+  });
+  // Android's PIN screen can report success while the app is still in the background.
+  let backgroundStart =
+    appLifecycle.getState() === 'background' ? readClocks() : null;
   return appLifecycle.subscribeToState(state => {
-    const now = {
-      epochMs: clock.getEpochMs(),
-      monotonicMs: clock.getMonotonicMs(),
-    };
+    const now = readClocks();
     if (state === 'background') {
       backgroundStart ??= now;
       return;

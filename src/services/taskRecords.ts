@@ -10,7 +10,7 @@ import { getTimestamp } from './time';
 import { requireRecord, runMoveTransaction } from './transactions';
 
 /** Tables whose records the user adds to a task, edits and deletes directly. */
-export type EditableTableName = 'payments' | 'deductions' | 'entries';
+type EditableTableName = 'payments' | 'deductions' | 'entries';
 
 /** Inserts or replaces record. Throws when record.taskId does not exist. */
 export function saveTaskRecord<Table extends EditableTableName>(

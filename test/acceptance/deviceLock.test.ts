@@ -98,6 +98,18 @@ test.each(['success', 'cancelled'])(
   },
 );
 
+test('locks again when the app stays in the background after an unlock', async () => {
+  let resolvePrompt;
+  const device = await renderAppWithLock({
+    authenticateUser: () => new Promise(resolve => (resolvePrompt = resolve)),
+  });
+  await setAppState(device, 'background');
+  await runAndSettle(() => resolvePrompt('success'));
+  device.clock.advanceTime(TWO_MINUTES_MS);
+  await setAppState(device, 'active');
+  expectText(LOCK_TITLE);
+});
+
 test('hides an open sheet while locked and returns to its draft', async () => {
   const device = await renderAppWithLock();
   await openTask(task.title);

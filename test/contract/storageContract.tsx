@@ -21,7 +21,7 @@ import { createFakeDeviceServices } from '../fakes/deviceServices';
 import { buildFileBytes } from '../sampleFiles';
 import { insertAttachment } from '../storageHelpers';
 
-export const ENCRYPTION_KEY = new Uint8Array(64).fill(7);
+const ENCRYPTION_KEY = new Uint8Array(64).fill(7);
 const WRONG_KEY = new Uint8Array(64).fill(8);
 
 /** The behaviour that the in-memory fake and Realm must share. */

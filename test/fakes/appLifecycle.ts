@@ -3,7 +3,7 @@ import type {
   LifecycleState,
 } from '../../src/platform/AppLifecycle';
 
-export interface FakeAppLifecycle extends AppLifecycle {
+interface FakeAppLifecycle extends AppLifecycle {
   setState(state: LifecycleState): void;
 }
 

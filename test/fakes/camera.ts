@@ -1,7 +1,7 @@
 import type { Camera } from '../../src/platform/Camera';
 import type { FakeFileSystem } from './fileSystem';
 
-export interface FakeCamera extends Camera {
+interface FakeCamera extends Camera {
   /** The bytes of the next photo, or the reason that there is none. */
   result: Uint8Array | 'cancelled' | 'permission_denied' | 'unavailable';
 }

@@ -4,7 +4,7 @@ import type { Clock } from '../../src/platform/Clock';
 export const TEST_INSTANT = '2027-01-09T10:00:00.000Z';
 export const TEST_DATE = '2027-01-09';
 
-export interface FakeClock extends Clock {
+interface FakeClock extends Clock {
   epochMs: number;
   monotonicMs: number;
   /** Advances both clocks. */

@@ -23,7 +23,7 @@ export interface FakeDatabaseFiles {
   blobs: Map<string, Uint8Array[]>;
 }
 
-export interface FakeDatabaseManager extends DatabaseManager {
+interface FakeDatabaseManager extends DatabaseManager {
   files: FakeDatabaseFiles | null;
   /** While set, every commit and blob write fails with it. */
   writeError: Error | null;

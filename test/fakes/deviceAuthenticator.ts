@@ -3,7 +3,7 @@ import type {
   DeviceAuthenticator,
 } from '../../src/platform/DeviceAuthenticator';
 
-export interface FakeDeviceAuthenticator extends DeviceAuthenticator {
+interface FakeDeviceAuthenticator extends DeviceAuthenticator {
   availability: AuthenticatorAvailability;
   result: 'success' | 'cancelled' | 'failed';
   promptCount: number;

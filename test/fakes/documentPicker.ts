@@ -1,14 +1,14 @@
 import type { DocumentPicker } from '../../src/platform/DocumentPicker';
 import type { FakeFileSystem } from './fileSystem';
 
-export interface FakeDocument {
+interface FakeDocument {
   filename: string | null;
   bytes: Uint8Array;
   /** The size that the provider reports; defaults to bytes.length. */
   sizeBytes?: number | null;
 }
 
-export interface FakeDocumentPicker extends DocumentPicker {
+interface FakeDocumentPicker extends DocumentPicker {
   /** Empty means that the user cancels. */
   selection: FakeDocument[];
 }

@@ -1,13 +1,13 @@
 import type { ExportFile, FileExporter } from '../../src/platform/FileExporter';
 import type { FakeFileSystem } from './fileSystem';
 
-export interface ExportedFile {
+interface ExportedFile {
   filename: string;
   mimeType: string;
   bytes: Uint8Array;
 }
 
-export interface FakeFileExporter extends FileExporter {
+interface FakeFileExporter extends FileExporter {
   saveResult: 'saved' | 'cancelled';
   savedFiles: ExportedFile[];
   sharedFiles: ExportedFile[];

@@ -1,3 +1,5 @@
+import { sha256 } from '@noble/hashes/sha2';
+import { bytesToHex } from '@noble/hashes/utils';
 import { fromUint8Array, toUint8Array } from 'js-base64';
 import type { FileSystem } from '../../src/platform/FileSystem';
 
@@ -104,6 +106,7 @@ export function createFakeFileSystem(): FakeFileSystem {
       addDirectories(path);
     },
     getFileSize: async path => readBytes(path).length,
+    calculateSha256: async path => bytesToHex(sha256(readBytes(path))),
     readBase64: async path => fromUint8Array(readBytes(path)),
     async readBase64Range(path, startByte, endByte) {
       const bytes = readBytes(path);

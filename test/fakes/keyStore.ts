@@ -1,6 +1,6 @@
 import type { KeyStore } from '../../src/platform/KeyStore';
 
-export interface FakeKeyStore extends KeyStore {
+interface FakeKeyStore extends KeyStore {
   key: Uint8Array | null;
   /** While set, every call rejects with it. */
   error: Error | null;

@@ -10,7 +10,7 @@ export const COMMA_DECIMAL: NumberSeparators = {
   groupingSeparator: '.',
 };
 
-export interface FakeLocalization extends Localization {
+interface FakeLocalization extends Localization {
   currencyCode: string;
   countryCode: string;
   timeZone: string;

@@ -5,7 +5,7 @@ import type {
   ScheduledNotification,
 } from '../../src/platform/NotificationScheduler';
 
-export interface FakeNotificationScheduler extends NotificationScheduler {
+interface FakeNotificationScheduler extends NotificationScheduler {
   permission: NotificationPermission;
   /** The user's answer to the permission prompt. */
   promptResponse: NotificationPermission;

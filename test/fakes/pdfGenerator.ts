@@ -1,7 +1,7 @@
 import type { PageLayout, PdfGenerator } from '../../src/platform/PdfGenerator';
 import type { FakeFileSystem } from './fileSystem';
 
-export interface FakePdfGenerator extends PdfGenerator {
+interface FakePdfGenerator extends PdfGenerator {
   requests: { html: string; layout: PageLayout }[];
 }
 

@@ -1,7 +1,7 @@
 import type { PhotoPicker } from '../../src/platform/PhotoPicker';
 import type { FakeFileSystem } from './fileSystem';
 
-export interface FakePhotoPicker extends PhotoPicker {
+interface FakePhotoPicker extends PhotoPicker {
   /** Empty means that the user cancels. */
   selection: { filename: string | null; bytes: Uint8Array }[];
 }

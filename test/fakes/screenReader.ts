@@ -1,6 +1,6 @@
 import type { ScreenReader } from '../../src/platform/ScreenReader';
 
-export interface FakeScreenReader extends ScreenReader {
+interface FakeScreenReader extends ScreenReader {
   announcements: string[];
   focusCount: number;
 }

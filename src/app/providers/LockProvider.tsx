@@ -23,10 +23,10 @@ export function LockProvider({ children }: PropsWithChildren): ReactElement {
   );
 
   // Both updates of one lifecycle event are batched, so no uncovered frame is drawn between them.
-  useEffect(
-    () => services.appLifecycle.subscribeToState(setLifecycleState),
-    [services],
-  );
+  useEffect(() => {
+    setLifecycleState(services.appLifecycle.getState());
+    return services.appLifecycle.subscribeToState(setLifecycleState);
+  }, [services]);
   useEffect(() => {
     if (isLocked) {
       // No timeout runs while locked, so a slow PIN entry cannot lock the app again.

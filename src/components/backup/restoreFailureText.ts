@@ -56,6 +56,7 @@ function describeCause({ code, path }: BackupError): string {
     case 'too_many_attachments':
       return 'A task has more than 30 attachments.';
     case 'invalid_base64':
+    case 'checksum_mismatch':
       return `${subject} has damaged contents.`;
     case 'attachment_too_large':
       return `${subject} is larger than 15 MB.`;

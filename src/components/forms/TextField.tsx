@@ -83,6 +83,7 @@ export function TextField<Values extends FieldValues, Output>({
 
   function handleBlur(): void {
     setIsFocused(false);
+    revealField?.(null);
     field.onBlur();
   }
 

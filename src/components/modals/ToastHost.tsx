@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
@@ -9,6 +10,7 @@ import {
   SHADOWS,
   SIZES,
   SPACING,
+  TRANSITION_MS,
 } from '../../theme';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
@@ -51,6 +53,7 @@ const TOAST_CONFIG: ToastConfig = {
 
 export function ToastHost(): ReactElement {
   const insets = useSafeAreaInsets();
+  const duration = useReducedMotion() ? 0 : TRANSITION_MS;
   return (
     <Toast
       config={TOAST_CONFIG}
@@ -58,6 +61,7 @@ export function ToastHost(): ReactElement {
       // Clears the add button and pinned footers.
       bottomOffset={insets.bottom + SIZES.addButton + SPACING.xxl}
       visibilityTime={TOAST_DURATION_MS}
+      animationConfig={{ type: 'timing', duration }}
       swipeable={false}
     />
   );

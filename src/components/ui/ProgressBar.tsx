@@ -12,7 +12,7 @@ import {
   type ColorName,
 } from '../../theme';
 
-export interface ProgressSegment {
+interface ProgressSegment {
   /** From 0 to 1. */
   fraction: number;
   color: ColorName;

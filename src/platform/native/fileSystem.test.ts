@@ -6,6 +6,7 @@ jest.mock('react-native-blob-util', () => ({
     dirs: { CacheDir: '/app/cache', DocumentDir: '/app/Documents' },
     appendFile: jest.fn(),
     exists: jest.fn(),
+    hash: jest.fn(),
     isDir: jest.fn(),
     ls: jest.fn(),
     mkdir: jest.fn(),
@@ -144,4 +145,13 @@ describe('listTemporaryPaths', () => {
 
     expect(await fileSystem.listTemporaryPaths()).toEqual(['/app/tmp/b']);
   });
+});
+
+test('calculateSha256 resolves the native hexadecimal digest', async () => {
+  fs.hash.mockResolvedValue('ab'.repeat(32));
+
+  expect(await fileSystem.calculateSha256('/app/cache/file')).toBe(
+    'ab'.repeat(32),
+  );
+  expect(fs.hash).toHaveBeenCalledWith('/app/cache/file', 'sha256');
 });

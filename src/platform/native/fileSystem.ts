@@ -70,6 +70,7 @@ export const fileSystem: FileSystem = {
   cacheDirectory: fs.dirs.CacheDir,
   getFileUri: convertPathToUri,
   getFileSize,
+  calculateSha256: path => fs.hash(path, 'sha256'),
   readBase64,
   readBase64Range,
   deletePath,

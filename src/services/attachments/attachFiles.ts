@@ -76,8 +76,9 @@ async function storeAttachment(
   file: PickedFile,
   { path, mimeType, sizeBytes }: ValidFile,
 ): Promise<void> {
-  const { database } = context;
+  const { database, fileSystem } = context;
   const id = createId();
+  const sha256 = await fileSystem.calculateSha256(path);
   const jpegBase64 = await createThumbnail(context, path, mimeType);
   const blobId = await createBlobFromFile(context, path, sizeBytes);
   requireRecord(database, 'tasks', taskId);
@@ -88,6 +89,7 @@ async function storeAttachment(
       filename: normalizeFilename(getFilename(context, file), mimeType),
       mimeType,
       sizeBytes,
+      sha256,
       blobId,
       source: file.source,
       createdAt: getTimestamp(context),

@@ -16,7 +16,8 @@ export type BackupErrorCode =
   | 'invalid_base64'
   | 'attachment_too_large'
   | 'size_mismatch'
-  | 'type_mismatch';
+  | 'type_mismatch'
+  | 'checksum_mismatch';
 
 /** A backup that is refused for its content, as opposed to an I/O failure. */
 export class BackupError extends Error {

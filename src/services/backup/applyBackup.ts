@@ -28,7 +28,9 @@ export function applyBackup(
         dataPath,
         attachment.sizeBytes,
       );
-      attachments.push({ ...attachment, blobId });
+      const sha256 =
+        attachment.sha256 ?? (await fileSystem.calculateSha256(dataPath));
+      attachments.push({ ...attachment, sha256, blobId });
       const jpegBase64 = await createThumbnail(
         context,
         dataPath,

@@ -60,7 +60,7 @@ const backupTaskSchema = taskSchema.extend({
 /** BackupParser has replaced the base64 in data with the path of the decoded file. */
 const backupAttachmentSchema = attachmentSchema
   .omit({ blobId: true })
-  .extend({ data: z.string() })
+  .extend({ sha256: attachmentSchema.shape.sha256.nullish(), data: z.string() })
   .transform(({ data, ...attachment }) => ({ ...attachment, dataPath: data }));
 
 export const backupSchema = z.object({

@@ -1,4 +1,5 @@
 import fc from 'fast-check';
+import { createHash } from 'node:crypto';
 import {
   exportBackupBytes,
   restoreBackupContent,
@@ -135,11 +136,16 @@ test('any move survives export and restore unchanged', async () => {
 /** The reference reader: whole-file decoding and JSON.parse, with canonical base64. */
 function parseWholeFile(bytes) {
   const json = new TextDecoder('utf-8', { fatal: true }).decode(bytes);
-  return backupSchema.parse(
-    JSON.parse(json, (key, value) =>
-      key === 'data' ? Buffer.from(value, 'base64').toString('base64') : value,
-    ),
-  );
+  const backup = backupSchema.parse(JSON.parse(json));
+  const attachments = backup.attachments.map(attachment => {
+    const content = Buffer.from(attachment.dataPath, 'base64');
+    return {
+      ...attachment,
+      dataPath: content.toString('base64'),
+      sha256: createHash('sha256').update(content).digest('hex'),
+    };
+  });
+  return { ...backup, attachments };
 }
 
 test('a mutated backup restores what it contains, or is refused and changes nothing', async () => {

@@ -1,3 +1,4 @@
+import { createHash } from 'node:crypto';
 import { restoreBackupContent } from '../../../test/backupHelpers';
 import { createTestContext } from '../../../test/createTestContext';
 import fixture from '../../../test/fixtures/backup-v1.json';
@@ -18,6 +19,7 @@ function editFixture(editDocument) {
 function encodeAttachment(bytes) {
   return {
     sizeBytes: bytes.length,
+    sha256: createHash('sha256').update(bytes).digest('hex'),
     data: Buffer.from(bytes).toString('base64'),
   };
 }
@@ -114,6 +116,7 @@ test.each([undefined, null])(
     const snapshot = await restoreSnapshot(
       editFixture(backup => {
         backup.deductions = value;
+        backup.attachments[0].sha256 = value;
         Object.assign(backup.move, {
           currency: 'JPY',
           minorUnitExponent: value,
@@ -127,6 +130,7 @@ test.each([undefined, null])(
         { minorUnitExponent: 0, senderName: null, forwardingAddress: null },
       ],
       deductions: [],
+      attachments: fixture.attachments.map(({ sha256 }) => ({ sha256 })),
     });
   },
 );
@@ -184,6 +188,11 @@ describe('refusal', () => {
     ['attachments', { data: null }, 'invalid_field'],
     ['attachments', { sizeBytes: 1 }, 'size_mismatch'],
     ['attachments', { mimeType: 'image/png' }, 'type_mismatch'],
+    [
+      'attachments',
+      { data: fixture.attachments[0].data.replace('aXh0', 'aXh1') },
+      'checksum_mismatch',
+    ],
   ])('refuses %s with %j as %s', async (table, changes, code) => {
     await expect(
       restoreSnapshot(

@@ -9,7 +9,7 @@ import { readMimeType } from '../attachments/fileTypes';
 import { BackupError, type BackupErrorCode } from './BackupError';
 import { backupSchema, type Backup } from './backupFormat';
 
-const versionedSchema = z.object({ formatVersion: z.number() });
+const versionedSchema = z.object({ formatVersion: z.unknown().nonoptional() });
 
 function parseSchema(document: unknown): Backup {
   if (!versionedSchema.safeParse(document).success) {
@@ -107,13 +107,16 @@ async function checkAttachmentFiles(
 ): Promise<void> {
   for (const [
     index,
-    { dataPath, mimeType, sizeBytes },
+    { dataPath, mimeType, sha256, sizeBytes },
   ] of backup.attachments.entries()) {
     if ((await fileSystem.getFileSize(dataPath)) !== sizeBytes) {
       throw new BackupError('size_mismatch', ['attachments', index]);
     }
     if ((await readMimeType(fileSystem, dataPath, sizeBytes)) !== mimeType) {
       throw new BackupError('type_mismatch', ['attachments', index]);
+    }
+    if (sha256 && (await fileSystem.calculateSha256(dataPath)) !== sha256) {
+      throw new BackupError('checksum_mismatch', ['attachments', index]);
     }
   }
 }

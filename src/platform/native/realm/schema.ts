@@ -109,6 +109,7 @@ export const TABLE_SCHEMAS: TableSchemas = {
       filename: 'string',
       mimeType: 'string',
       sizeBytes: 'int',
+      sha256: 'string',
       blobId: 'string',
       source: 'string',
       createdAt: 'string',

@@ -92,6 +92,8 @@ export function Checklist(): ReactElement {
       keyExtractor={getItemKey}
       itemLayoutAnimation={LAYOUT_TRANSITION}
       windowSize={5}
+      // Clipping would detach the focused search field on Android.
+      removeClippedSubviews={false}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}
       ListHeaderComponent={

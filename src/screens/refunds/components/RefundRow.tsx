@@ -7,7 +7,11 @@ import { RowCard, RowCardLine } from '../../../components/ui/RowCard';
 import { SplitRow } from '../../../components/ui/SplitRow';
 import { Text } from '../../../components/ui/Text';
 import { formatAmount } from '../../../domain/amountFormat';
-import { countDaysBetween, type CalendarDate } from '../../../domain/dates';
+import {
+  countDaysBetween,
+  formatShortDate,
+  type CalendarDate,
+} from '../../../domain/dates';
 import {
   CATEGORY_LABELS,
   formatCount,
@@ -30,6 +34,9 @@ function describeLastProgress(
     return 'No step or payment yet';
   }
   const dayCount = countDaysBetween(date, today);
+  if (dayCount < 0) {
+    return `Last update dated ${formatShortDate(date, today)}`;
+  }
   return `Last update ${dayCount > 0 ? `${formatCount(dayCount, 'day')} ago` : 'today'}`;
 }
 

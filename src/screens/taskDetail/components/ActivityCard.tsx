@@ -1,5 +1,6 @@
 import { memo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import Animated from 'react-native-reanimated';
 import { useOverlays } from '../../../components/modals/overlayContexts';
 import { Button } from '../../../components/ui/Button';
 import { Card } from '../../../components/ui/Card';
@@ -12,7 +13,7 @@ import type { ActivityEntry } from '../../../domain/records';
 import { sortByDate } from '../../../domain/sorting';
 import { useTaskRecords } from '../../../hooks/useDatabaseQuery';
 import { useToday } from '../../../hooks/useToday';
-import { SPACING } from '../../../theme';
+import { FADE_IN, LAYOUT_TRANSITION, SPACING } from '../../../theme';
 import { EntrySheet } from './EntrySheet';
 
 const COLLAPSED_ENTRY_COUNT = 5;
@@ -35,7 +36,12 @@ export const ActivityCard = memo(
     function renderEntry(entry: ActivityEntry, index: number): ReactElement {
       const dateText = formatShortDate(entry.date, today);
       return (
-        <View key={entry.id} style={styles.entry}>
+        <Animated.View
+          key={entry.id}
+          entering={FADE_IN}
+          layout={LAYOUT_TRANSITION}
+          style={styles.entry}
+        >
           {index > 0 && <Divider />}
           <PressTarget
             label={`${dateText}: ${entry.text}`}
@@ -47,7 +53,7 @@ export const ActivityCard = memo(
             </Text>
             <Text variant="small">{entry.text}</Text>
           </PressTarget>
-        </View>
+        </Animated.View>
       );
     }
 

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import Animated from 'react-native-reanimated';
 import { IconCircle } from '../../../components/ui/IconCircle';
 import { SplitRow, useLeadingCellStyle } from '../../../components/ui/SplitRow';
 import { Text } from '../../../components/ui/Text';
@@ -10,7 +11,7 @@ import { DEDUCTION_STATUS_LABELS, joinLabels } from '../../../domain/labels';
 import type { Deduction, Payment } from '../../../domain/records';
 import { useAmountFormat } from '../../../hooks/useMove';
 import { useToday } from '../../../hooks/useToday';
-import { SIZES, SPACING } from '../../../theme';
+import { FADE_IN, LAYOUT_TRANSITION, SIZES, SPACING } from '../../../theme';
 
 const ICON_STYLES = {
   payment: { icon: 'arrow-down', tone: 'primary' },
@@ -34,41 +35,43 @@ export function AmountRecordRow({
   const description = isDeduction ? record.reason : record.note;
   const statusText = isDeduction && DEDUCTION_STATUS_LABELS[record.status];
   return (
-    <PressTarget
-      label={joinLabels(
-        [
-          `${isDeduction ? 'Deduction' : 'Payment'} of ${amountText}`,
-          description,
-          dateText,
-          statusText,
-        ],
-        ', ',
-      )}
-      onPress={onPress}
-      style={styles.row}
-    >
-      <IconCircle
-        {...ICON_STYLES[isDeduction ? record.status : 'payment']}
-        size={36}
-      />
-      <SplitRow style={styles.content}>
-        <View style={textStyle}>
-          <Text variant="smallMedium" numberOfLines={2}>
-            {description ?? 'Payment'}
+    <Animated.View entering={FADE_IN} layout={LAYOUT_TRANSITION}>
+      <PressTarget
+        label={joinLabels(
+          [
+            `${isDeduction ? 'Deduction' : 'Payment'} of ${amountText}`,
+            description,
+            dateText,
+            statusText,
+          ],
+          ', ',
+        )}
+        onPress={onPress}
+        style={styles.row}
+      >
+        <IconCircle
+          {...ICON_STYLES[isDeduction ? record.status : 'payment']}
+          size={36}
+        />
+        <SplitRow style={styles.content}>
+          <View style={textStyle}>
+            <Text variant="smallMedium" numberOfLines={2}>
+              {description ?? 'Payment'}
+            </Text>
+            <Text variant="caption" color="textSecondary">
+              {joinLabels([dateText, statusText])}
+            </Text>
+          </View>
+          <Text
+            variant="label"
+            color={isDeduction ? 'text' : 'primary'}
+            isNumeric
+          >
+            {amountText}
           </Text>
-          <Text variant="caption" color="textSecondary">
-            {joinLabels([dateText, statusText])}
-          </Text>
-        </View>
-        <Text
-          variant="label"
-          color={isDeduction ? 'text' : 'primary'}
-          isNumeric
-        >
-          {amountText}
-        </Text>
-      </SplitRow>
-    </PressTarget>
+        </SplitRow>
+      </PressTarget>
+    </Animated.View>
   );
 }
 

@@ -1,5 +1,5 @@
 import { chromium } from '@playwright/test';
-import { findChromiumPath } from '../../scripts/findChromium.ts';
+import { findChromiumPath } from '../../scripts/findChromium.mts';
 import type { PageLayout } from '../../src/platform/PdfGenerator';
 
 const POINTS_PER_INCH = 72;
@@ -8,7 +8,7 @@ const POINTS_PER_INCH = 72;
 export async function printPdf(
   html: string,
   layout: PageLayout,
-): Promise<Buffer> {
+): Promise<Uint8Array> {
   const browser = await chromium.launch({ executablePath: findChromiumPath() });
   try {
     const page = await browser.newPage({

@@ -1,7 +1,7 @@
 import { json } from 'node:stream/consumers';
 import type { Connect, Plugin } from 'vite';
 import type { PageLayout } from '../../src/platform/PdfGenerator';
-import { printPdf } from './printPdf.ts';
+import { printPdf } from './printPdf.mts';
 
 function addPdfRoute({ middlewares }: { middlewares: Connect.Server }): void {
   middlewares.use('/print-pdf', async (request, response, next) => {

@@ -1,5 +1,5 @@
 import { defineConfig } from '@playwright/test';
-import { findChromiumPath } from './scripts/findChromium';
+import { findChromiumPath } from './scripts/findChromium.mts';
 
 const PORT = 5199;
 
