@@ -44,5 +44,6 @@ textarea {
 
 #announcement {
   position: absolute;
+  top: 0;
   clip-path: inset(50%);
 }

@@ -40,6 +40,10 @@ export const SCREEN_STATES: Record<string, ScreenState> = {
   'setup-currency': { scenario: 'first-run', buttons: [/^Currency/] },
   'setup-date': { scenario: 'first-run', buttons: [/^Departure date/] },
   home: { scenario: 'sample' },
+  'home-scrolled': {
+    scenario: 'sample',
+    finishSetup: scrollToHeading('Overdue, 1 task'),
+  },
   'home-empty': { scenario: 'empty' },
   'home-no-match': {
     scenario: 'sample',
@@ -220,6 +224,10 @@ export const SCREEN_STATES: Record<string, ScreenState> = {
   'settings-permission-denied': {
     scenario: 'permission-denied',
     buttons: ['Settings'],
+    finishSetup: page =>
+      page
+        .getByRole('button', { name: /^Notifications/ })
+        .scrollIntoViewIfNeeded(),
   },
   'settings-move': { scenario: 'sample', buttons: ['Settings', /edit move$/] },
   'settings-about': { scenario: 'sample', buttons: ['Settings', /^About/] },

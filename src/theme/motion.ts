@@ -1,6 +1,8 @@
 import { FadeIn, LinearTransition, ZoomIn } from 'react-native-reanimated';
 
-// Reanimated skips all of these under the system's reduced-motion setting.
+export const DOUBLE_TAP_INTERVAL_MS = 400;
+
+// Reanimated skips the following under the system's reduced-motion setting.
 
 export const TRANSITION_MS = 200;
 export const TIMING_CONFIG = { duration: TRANSITION_MS };

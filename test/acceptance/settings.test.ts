@@ -1,8 +1,10 @@
+import { act, fireEvent } from '@testing-library/react-native';
 import { updateSettings } from '../../src/services/settings';
 import { buildTask } from '../builders';
 import {
   expectLabel,
   expectText,
+  getButton,
   pressControls,
   renderApp,
   selectDate,
@@ -69,6 +71,15 @@ describe.each([
   test('offers a backup first', async () => {
     await pressControls(labels[0], 'Back up first');
     expectText('Export backup');
+  });
+
+  test('keeps the data when a double tap on Continue reaches the second step', async () => {
+    await pressControls(labels[0]);
+    for (const label of labels.slice(1)) {
+      fireEvent.press(getButton(label));
+      await act(() => jest.advanceTimersByTimeAsync(150));
+    }
+    expect(listStoredRecords(device, 'tasks')).toHaveLength(1);
   });
 
   test('keeps the data when the second step is cancelled', async () => {

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { usePlatform } from '../../hooks/usePlatform';
 import { SPACING, useTheme } from '../../theme';
 import { Badge } from '../ui/Badge';
-import { EmptyState } from '../ui/EmptyState';
+import { FileErrorState } from './FileErrorState';
 
 export function PdfViewer({ path }: { path: string }): ReactElement {
   const { PdfView } = usePlatform().views;
@@ -13,7 +13,7 @@ export function PdfViewer({ path }: { path: string }): ReactElement {
 
   if (errorReason === 'password_protected') {
     return (
-      <EmptyState
+      <FileErrorState
         icon="lock-closed"
         tone="warning"
         title="This PDF needs a password"
@@ -23,7 +23,7 @@ export function PdfViewer({ path }: { path: string }): ReactElement {
   }
   if (errorReason) {
     return (
-      <EmptyState
+      <FileErrorState
         icon="document"
         tone="warning"
         title="Can’t show this PDF"

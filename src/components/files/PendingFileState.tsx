@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { SPACING, useTheme } from '../../theme';
 import { Button } from '../ui/Button';
-import { EmptyState } from '../ui/EmptyState';
+import { FileErrorState } from './FileErrorState';
 import { Text } from '../ui/Text';
 
 interface PendingFileStateProps {
@@ -22,14 +22,14 @@ export function PendingFileState({
   const { colors } = useTheme();
   if (hasFailed) {
     return (
-      <EmptyState
+      <FileErrorState
         icon="alert-circle"
         tone="error"
         title={failureTitle}
         message="Check that your phone has free space, then try again."
       >
         <Button label="Try again" variant="tinted" onPress={onRetry} />
-      </EmptyState>
+      </FileErrorState>
     );
   }
   return (

@@ -10,6 +10,8 @@ import { TextField, type TextFieldProps } from './TextField';
 
 /** Longer text does not fit the field in a large variant. */
 const MAX_LARGE_TEXT_LENGTH = 13;
+/** Fits 11 integer digits into 320 dp. The line under the field repeats them at full scale. */
+const MAX_LONG_TEXT_FONT_SCALE = 1.2;
 
 interface AmountFieldProps<
   Values extends FieldValues,
@@ -39,6 +41,11 @@ export function AmountField<Values extends FieldValues, Output>({
       prefix={format.currency}
       placeholder="0"
       inputMode="decimal"
+      maxFontSizeMultiplier={
+        text.length > MAX_LARGE_TEXT_LENGTH
+          ? MAX_LONG_TEXT_FONT_SCALE
+          : undefined
+      }
       autoCorrect={false}
     >
       {(result.isValid || children) && (

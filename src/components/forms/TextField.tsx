@@ -39,6 +39,7 @@ export interface TextFieldProps<Values extends FieldValues, Output>
       | 'autoCorrect'
       | 'autoFocus'
       | 'inputMode'
+      | 'maxFontSizeMultiplier'
       | 'multiline'
       | 'placeholder'
       | 'style'

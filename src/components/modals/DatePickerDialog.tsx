@@ -8,7 +8,7 @@ import { Button } from '../ui/Button';
 import { ButtonRow } from '../ui/ButtonRow';
 import { Dialog } from './Dialog';
 import type { CloseOverlay } from './overlayContexts';
-import { useIsOverlayActive } from './OverlayTitle';
+import { useIsOverlayActive } from './useIsOverlayActive';
 
 interface DatePickerDialogProps {
   title: string;

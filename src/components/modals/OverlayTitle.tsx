@@ -1,17 +1,9 @@
-import { useContext, useEffect, useRef, type ReactElement } from 'react';
+import { useEffect, useRef, type ReactElement } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
-import { useIsLocked } from '../../hooks/useIsLocked';
 import { usePlatform } from '../../hooks/usePlatform';
 import { TRANSITION_MS } from '../../theme';
 import { Text } from '../ui/Text';
-import { OverlayPhaseContext } from './overlayContexts';
-
-/** True while nothing covers the enclosing overlay. */
-export function useIsOverlayActive(): boolean {
-  const phase = useContext(OverlayPhaseContext);
-  const isLocked = useIsLocked();
-  return phase === 'topmost' && !isLocked;
-}
+import { useIsOverlayActive } from './useIsOverlayActive';
 
 interface OverlayTitleProps {
   title: string;

@@ -66,7 +66,11 @@ export function ListRow({
           {title}
         </Text>
         {subtitle ? (
-          <Text variant="small" color="textSecondary">
+          <Text
+            numberOfLines={isSingleColumn ? undefined : 4}
+            variant="small"
+            color="textSecondary"
+          >
             {subtitle}
           </Text>
         ) : null}

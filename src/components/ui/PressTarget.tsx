@@ -10,9 +10,12 @@ import Animated, {
   useSharedValue,
   withSpring,
 } from 'react-native-reanimated';
-import { PRESS_SPRING_CONFIG, PRESSED_SCALE } from '../../theme';
+import {
+  DOUBLE_TAP_INTERVAL_MS,
+  PRESS_SPRING_CONFIG,
+  PRESSED_SCALE,
+} from '../../theme';
 
-const DOUBLE_TAP_INTERVAL_MS = 400;
 const PRESSED_OPACITY = 0.8;
 const DISABLED_OPACITY = 0.5;
 

@@ -5,7 +5,6 @@ import { useOverlays } from '../../../components/modals/overlayContexts';
 import { IconButton } from '../../../components/ui/IconButton';
 import { SplitRow } from '../../../components/ui/SplitRow';
 import { Text } from '../../../components/ui/Text';
-import { TextButton } from '../../../components/ui/TextButton';
 import type { Attachment } from '../../../domain/records';
 import { useDatabaseQuery } from '../../../hooks/useDatabaseQuery';
 import { useDialogs } from '../../../hooks/useDialogs';
@@ -60,7 +59,12 @@ export function AttachmentToolbar({
 
   return (
     <SplitRow style={styles.toolbar}>
-      <TextButton label="Rename" onPress={openRenameSheet} />
+      <IconButton
+        icon="create-outline"
+        color="primary"
+        label="Rename"
+        onPress={openRenameSheet}
+      />
       {siblings.length > 1 && (
         <View style={styles.pager}>
           <IconButton
@@ -80,12 +84,21 @@ export function AttachmentToolbar({
           />
         </View>
       )}
-      <TextButton label="Delete" color="error" onPress={handleDelete} />
+      <IconButton
+        icon="trash-outline"
+        label="Delete"
+        color="error"
+        onPress={handleDelete}
+      />
     </SplitRow>
   );
 }
 
 const styles = StyleSheet.create({
-  toolbar: { marginTop: -SPACING.sm },
+  toolbar: {
+    marginTop: -SPACING.sm,
+    marginHorizontal: -SPACING.md,
+    columnGap: 0,
+  },
   pager: { flexDirection: 'row', alignItems: 'center' },
 });

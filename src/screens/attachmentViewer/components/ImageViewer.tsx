@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { Image, View } from 'react-native';
 import { ResumableZoom } from 'react-native-zoom-toolkit';
-import { EmptyState } from '../../../components/ui/EmptyState';
+import { FileErrorState } from '../../../components/files/FileErrorState';
 import { createThemedStyles } from '../../../theme';
 
 const MAX_ZOOM_SCALE = 6;
@@ -21,7 +21,7 @@ export function ImageViewer({
 
   if (hasFailed) {
     return (
-      <EmptyState
+      <FileErrorState
         icon="image"
         tone="warning"
         title="Can’t show this image"

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 import { usePermissionAction } from '../../../components/reminders/usePermissionAction';
 import { Card } from '../../../components/ui/Card';
 import { ListGroup, ListRow } from '../../../components/ui/ListRow';
@@ -7,6 +6,7 @@ import { SwitchRow } from '../../../components/ui/SwitchRow';
 import { Text } from '../../../components/ui/Text';
 import { REMINDER_TIME_LABEL } from '../../../domain/reminders';
 import { useDialogs } from '../../../hooks/useDialogs';
+import { useIsSingleColumn } from '../../../hooks/useIsSingleColumn';
 import { useNotificationPermission } from '../../../hooks/useNotificationPermission';
 import { useServices } from '../../../hooks/useServices';
 import { useSetting } from '../../../hooks/useSetting';
@@ -25,6 +25,7 @@ export function PrivacyCard(): ReactElement {
   const { runWithErrorDialog } = useDialogs();
   const areRemindersEnabled = useSetting('remindersEnabled');
   const { permission } = useNotificationPermission();
+  const isSingleColumn = useIsSingleColumn();
   const permissionAction = usePermissionAction();
   return (
     <Card title="Privacy and reminders">
@@ -48,9 +49,11 @@ export function PrivacyCard(): ReactElement {
           title="Notifications"
           subtitle={permission ? PERMISSION_LABELS[permission] : undefined}
           accessory={
-            <Text variant="label" color="primary" style={styles.action}>
-              {permissionAction.label}
-            </Text>
+            isSingleColumn ? undefined : (
+              <Text variant="label" color="primary">
+                {permissionAction.label}
+              </Text>
+            )
           }
           accessoryLabel={permissionAction.label}
           onPress={permissionAction.onPress}
@@ -59,7 +62,3 @@ export function PrivacyCard(): ReactElement {
     </Card>
   );
 }
-
-const styles = StyleSheet.create({
-  action: { maxWidth: '42%' },
-});

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Icon } from '../../../components/ui/Icon';
-import { SplitRow } from '../../../components/ui/SplitRow';
+import { SplitRow, useLeadingCellStyle } from '../../../components/ui/SplitRow';
 import { Text } from '../../../components/ui/Text';
 import { PressTarget } from '../../../components/ui/PressTarget';
 import { formatShortDate } from '../../../domain/dates';
@@ -26,12 +26,14 @@ export function StepRow({
   onEditDate,
 }: StepRowProps): ReactElement {
   const styles = useStyles();
+  const titleStyle = useLeadingCellStyle();
   const today = useToday();
   const name = STATUS_LABELS[status];
   const currentLabel = isCurrent && 'current step';
   const title = (
     <Text
       variant="bodyMedium"
+      style={titleStyle}
       color={
         state === 'pending' || state === 'skipped' ? 'textSecondary' : 'text'
       }
