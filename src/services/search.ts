@@ -13,7 +13,7 @@ const indexesByTasks = new WeakMap<
 >();
 
 /** Reuses the index of tasks until the next commit. */
-function getSearchIndex(
+export function getSearchIndex(
   database: Database,
   tasks: readonly Task[],
 ): SearchEntry<Task>[] {

@@ -65,7 +65,11 @@ export function Checklist(): ReactElement {
   const [query, setQuery] = useState('');
   const [filter, setFilter] = useState<TaskFilter>('all');
   const tasks = useTasks();
-  const { items, matchingTasks } = useChecklist(tasks, query, filter);
+  const { items, matchingTasks, prepareSearch } = useChecklist(
+    tasks,
+    query,
+    filter,
+  );
   const hasTasks = tasks.length > 0;
 
   useAnnouncement(
@@ -77,11 +81,12 @@ export function Checklist(): ReactElement {
     setFilter('all');
   }
 
-  // Moves the summary tiles out of view, so that results fit above the keyboard.
-  function scrollToSearch(): void {
+  function handleSearchFocus(): void {
+    // Moves the summary tiles out of view, so that results fit above the keyboard.
     listRef.current?.scrollToOffset({
       offset: searchOffsetRef.current - SPACING.md,
     });
+    prepareSearch();
   }
 
   return (
@@ -112,7 +117,7 @@ export function Checklist(): ReactElement {
                 label="Search tasks, notes, references"
                 value={query}
                 onChangeText={setQuery}
-                onFocus={scrollToSearch}
+                onFocus={handleSearchFocus}
               />
               <FilterChips
                 tasks={matchingTasks}

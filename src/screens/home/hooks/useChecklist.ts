@@ -8,8 +8,9 @@ import {
 } from '../../../domain/checklist';
 import type { Task } from '../../../domain/records';
 import { useDatabaseQuery } from '../../../hooks/useDatabaseQuery';
+import { useServices } from '../../../hooks/useServices';
 import { useToday } from '../../../hooks/useToday';
-import { searchTasks } from '../../../services/search';
+import { getSearchIndex, searchTasks } from '../../../services/search';
 
 /** A group renders as the title above its tasks. */
 export type ChecklistItem = TaskGroup | Task;
@@ -18,6 +19,8 @@ interface Checklist {
   items: ChecklistItem[];
   /** The tasks that match the query, before filter applies. */
   matchingTasks: readonly Task[];
+  /** Builds the search index ahead of the first keystroke. */
+  prepareSearch(): void;
 }
 
 export function useChecklist(
@@ -25,6 +28,7 @@ export function useChecklist(
   query: string,
   filter: TaskFilter,
 ): Checklist {
+  const services = useServices();
   const today = useToday();
   const sortedTasks = useMemo(() => sortTasks(tasks), [tasks]);
   const matchingTasks = useDatabaseQuery(database =>
@@ -37,5 +41,9 @@ export function useChecklist(
       ),
     [matchingTasks, filter, today],
   );
-  return { items, matchingTasks };
+  return {
+    items,
+    matchingTasks,
+    prepareSearch: () => getSearchIndex(services.database, sortedTasks),
+  };
 }
