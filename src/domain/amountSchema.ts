@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { formatDecimal, type AmountFormat } from './amountFormat';
 import { parseAmount } from './amountParser';
+import { paymentSchema } from './records';
 
 /** Parses the text of an amount field to minor units; blank text is null. */
 export function createAmountTextSchema(
@@ -17,6 +18,13 @@ export function createAmountTextSchema(
     }
     return result.amountMinor;
   });
+}
+
+/** Like createAmountTextSchema, but refuses blank text and 0. */
+export function createPositiveAmountTextSchema(
+  format: AmountFormat,
+): z.ZodType<number, string> {
+  return createAmountTextSchema(format).pipe(paymentSchema.shape.amountMinor);
 }
 
 /** The inverse of createAmountTextSchema. */

@@ -9,7 +9,7 @@ import { FormSheet } from '../../../components/modals/FormSheet';
 import type { CloseOverlay } from '../../../components/modals/overlayContexts';
 import { Text } from '../../../components/ui/Text';
 import { formatAmount, formatDecimal } from '../../../domain/amountFormat';
-import { createAmountTextSchema } from '../../../domain/amountSchema';
+import { createPositiveAmountTextSchema } from '../../../domain/amountSchema';
 import { DEDUCTION_STATUS_LABELS } from '../../../domain/labels';
 import {
   DEDUCTION_STATUSES,
@@ -54,9 +54,7 @@ export function DeductionSheet({
   const form = useForm({
     resolver: zodResolver(
       deductionSchema.pick({ reason: true, date: true, status: true }).extend({
-        amountMinor: createAmountTextSchema(format).pipe(
-          deductionSchema.shape.amountMinor,
-        ),
+        amountMinor: createPositiveAmountTextSchema(format),
       }),
     ),
     defaultValues: deduction

@@ -5,8 +5,8 @@ import { z } from 'zod';
 import { AmountField } from '../../../components/forms/AmountField';
 import { FormSheet } from '../../../components/modals/FormSheet';
 import type { CloseOverlay } from '../../../components/modals/overlayContexts';
-import { createAmountTextSchema } from '../../../domain/amountSchema';
-import { paymentSchema, type Task } from '../../../domain/records';
+import { createPositiveAmountTextSchema } from '../../../domain/amountSchema';
+import type { Task } from '../../../domain/records';
 import { useAmountFormat } from '../../../hooks/useMove';
 import { useServices } from '../../../hooks/useServices';
 import { updateTask } from '../../../services/tasks';
@@ -20,9 +20,7 @@ export function ExpectedRefundSheet({
   onClose: CloseOverlay;
 }): ReactElement {
   const services = useServices();
-  const amountSchema = createAmountTextSchema(useAmountFormat()).pipe(
-    paymentSchema.shape.amountMinor,
-  );
+  const amountSchema = createPositiveAmountTextSchema(useAmountFormat());
   const form = useForm({
     resolver: zodResolver(z.object({ expectedRefundMinor: amountSchema })),
     defaultValues: { expectedRefundMinor: '' },

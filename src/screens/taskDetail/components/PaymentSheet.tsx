@@ -8,7 +8,7 @@ import { FormSheet } from '../../../components/modals/FormSheet';
 import type { CloseOverlay } from '../../../components/modals/overlayContexts';
 import { Chip } from '../../../components/ui/Chip';
 import { formatAmount, formatDecimal } from '../../../domain/amountFormat';
-import { createAmountTextSchema } from '../../../domain/amountSchema';
+import { createPositiveAmountTextSchema } from '../../../domain/amountSchema';
 import {
   paymentSchema,
   type Payment,
@@ -42,9 +42,7 @@ export function PaymentSheet({
   const form = useForm({
     resolver: zodResolver(
       paymentSchema.pick({ date: true, note: true }).extend({
-        amountMinor: createAmountTextSchema(format).pipe(
-          paymentSchema.shape.amountMinor,
-        ),
+        amountMinor: createPositiveAmountTextSchema(format),
       }),
     ),
     defaultValues: payment
