@@ -81,6 +81,11 @@ describe('a re-saved backup', () => {
         key === 'data' ? value.replace(/.{76}/g, '$&\r\n') : value,
       ),
     ],
+    ['a space before the time', json.replace(/T10:/g, ' 10:')],
+    [
+      'an offset without a colon',
+      json.replace(/T10:00:00\.000Z/g, 'T11:00:00+0100'),
+    ],
     ['unpadded base64', json.replace(/[=]+"/g, '"')],
     [
       'instants with an offset',
@@ -155,6 +160,7 @@ describe('refusal', () => {
     ['a missing last brace', 'truncated', json.slice(0, -1)],
     ['unrelated JSON', 'not_a_backup', '{"name": "handback"}'],
     ['an array', 'not_a_backup', '[]'],
+    ['a formatVersion that is text', 'invalid_field', '{"formatVersion": "1"}'],
     [
       'a newer formatVersion',
       'newer_version',
