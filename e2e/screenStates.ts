@@ -33,6 +33,14 @@ function waitForText(text: string | RegExp) {
   return (page: Page) => expectText(page, text);
 }
 
+/** An unanswered print request holds the operation in progress. */
+function pressWithPendingPrint(buttonName: string) {
+  return async (page: Page) => {
+    await page.route('/print-pdf', () => undefined);
+    await pressButtons(page, buttonName);
+  };
+}
+
 /** Every screen and state, for the screenshots and the accessibility scan. */
 export const SCREEN_STATES: Record<string, ScreenState> = {
   setup: { scenario: 'first-run' },
@@ -203,17 +211,18 @@ export const SCREEN_STATES: Record<string, ScreenState> = {
   'exports-progress': {
     scenario: 'sample',
     buttons: [EXPORTS, /^Evidence pack/],
-    async finishSetup(page) {
-      // An unanswered print request holds the operation in progress.
-      await page.route('/print-pdf', () => undefined);
-      await pressButtons(page, 'Create evidence pack');
-    },
+    finishSetup: pressWithPendingPrint('Create evidence pack'),
   },
   'report-selection': {
     scenario: 'sample',
     buttons: [EXPORTS, /^Closure report/],
   },
   'report-empty': { scenario: 'empty', buttons: [EXPORTS, /^Closure report/] },
+  'report-loading': {
+    scenario: 'sample',
+    buttons: [EXPORTS, /^Closure report/],
+    finishSetup: pressWithPendingPrint('Preview report'),
+  },
   'report-preview': {
     scenario: 'sample',
     buttons: [EXPORTS, /^Closure report/, 'Preview report'],
@@ -242,6 +251,7 @@ export const SCREEN_STATES: Record<string, ScreenState> = {
   lock: { scenario: 'locked' },
   'lock-removed': { scenario: 'no-screen-lock' },
   fatal: { scenario: 'missing-key' },
+  'render-error': { scenario: 'render-error' },
   'fatal-reset': { scenario: 'missing-key', buttons: ['Reset app data'] },
 };
 

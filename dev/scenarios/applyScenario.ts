@@ -57,6 +57,12 @@ const SCENARIOS: Record<string, Scenario> = {
     await insertSampleMove(context);
     keyStore.key = null;
   },
+  'render-error': async (context, { localization }) => {
+    await insertSampleMove(context);
+    localization.getNumberSeparators = () => {
+      throw new Error('getNumberSeparators failed in scenario render-error');
+    };
+  },
   'disk-full': async (context, { databaseManager }) => {
     await insertSampleMove(context);
     databaseManager.writeError = new Error('ENOSPC');
